@@ -64,7 +64,9 @@ const INITIAL_SCHEMA = `
     singletonKey INTEGER PRIMARY KEY CHECK (singletonKey = 1),
     rideId TEXT NOT NULL REFERENCES rides (id),
     state TEXT NOT NULL,
-    lastPointAtMs INTEGER
+    lastPointAtMs INTEGER,
+    -- The recorder's state as JSON, with the fixes that are not yet counted.
+    recording TEXT NOT NULL
   );
 
   CREATE TABLE fuelEntries (

@@ -1,0 +1,127 @@
+import type { Fix, TrackPoint } from '@/lib/models';
+import { createStopDetector, detectStops, flushStopDetector, type StopResult } from './detectStops';
+import { filterFix, flushFilter, type FilterResult } from './filterFix';
+import { EMPTY_SPEEDOMETER, measureStep } from './measureStep';
+import type { Recording, RecordingOptions } from './recording';
+import { addMovingTime, appendSteps } from './track';
+
+export type RecordingEvent =
+  | { type: 'fixes'; fixes: readonly Fix[] }
+  /** `tick`: time passed without fixes. `continue`: the app was not running until now. */
+  | { type: 'tick' | 'pause' | 'resume' | 'continue' | 'stop'; timestampMs: number };
+
+export interface RecordingResult {
+  recording: Recording;
+  /** The points that the event added to the ride. */
+  points: TrackPoint[];
+}
+
+/** The functions below change a draft: a shallow copy of the recording, private to one event. */
+interface Draft extends RecordingResult {
+  options: RecordingOptions;
+}
+
+function advanceClock({ recording }: Draft, timestampMs: number): void {
+  recording.clockMs = Math.max(recording.clockMs, timestampMs);
+  if (recording.phase === 'active' && recording.countsStops) {
+    recording.track = addMovingTime(recording.track, Infinity, timestampMs);
+  }
+}
+
+function applyStopResult(draft: Draft, anchorFix: Fix, result: StopResult): void {
+  const { recording } = draft;
+  const { track, points } = appendSteps(recording.track, anchorFix, result.countedSteps);
+  const isAutoPaused = result.detector.isStopped && draft.options.autoPause;
+  recording.track = isAutoPaused ? { ...track, isSegmentOpen: false } : track;
+  recording.stopDetector = result.detector;
+  draft.points.push(...points);
+}
+
+function closeSegment(draft: Draft): void {
+  const { recording } = draft;
+  const { stopDetector } = recording;
+  if (stopDetector) applyStopResult(draft, stopDetector.anchorFix, flushStopDetector(stopDetector));
+  recording.stopDetector = null;
+  recording.track = { ...recording.track, isSegmentOpen: false };
+}
+
+function applyAcceptedFix(draft: Draft, fix: Fix): void {
+  const { recording, options } = draft;
+  const { speedometer, step } = measureStep(recording.speedometer, fix, options.autoPauseSpeedMps);
+  recording.speedometer = speedometer;
+  advanceClock(draft, fix.timestampMs);
+  if (recording.phase !== 'active') return;
+
+  const { stopDetector } = recording;
+  if (stopDetector) applyStopResult(draft, stopDetector.anchorFix, detectStops(stopDetector, step));
+  else recording.stopDetector = createStopDetector(fix);
+
+  if (!options.autoPause) recording.track = addMovingTime(recording.track, 0, fix.timestampMs);
+  recording.countsStops = !options.autoPause;
+}
+
+function applyFilterResult(draft: Draft, result: FilterResult): void {
+  draft.recording.filter = result.filter;
+  if (result.isRelocation) {
+    closeSegment(draft);
+    draft.recording.speedometer = EMPTY_SPEEDOMETER;
+  }
+  for (const fix of result.acceptedFixes) applyAcceptedFix(draft, fix);
+}
+
+function applyFixes(draft: Draft, fixes: readonly Fix[]): void {
+  const sortedFixes = fixes
+    .filter((fix) => fix.timestampMs >= draft.recording.activeSinceMs)
+    .sort((first, second) => first.timestampMs - second.timestampMs);
+  for (const fix of sortedFixes) applyFilterResult(draft, filterFix(draft.recording.filter, fix));
+}
+
+function endActivePhase(draft: Draft, phase: Recording['phase'], timestampMs: number): void {
+  applyFilterResult(draft, flushFilter(draft.recording.filter));
+  closeSegment(draft);
+  advanceClock(draft, timestampMs);
+  draft.recording.phase = phase;
+}
+
+function resumeActivePhase(draft: Draft, timestampMs: number): void {
+  const { recording } = draft;
+  advanceClock(draft, timestampMs);
+  recording.phase = 'active';
+  recording.activeSinceMs = timestampMs;
+  recording.countsStops = !draft.options.autoPause;
+  recording.filter = { ...recording.filter, heldFixes: [] };
+  recording.track = addMovingTime(recording.track, 0, timestampMs);
+}
+
+function applyEvent(draft: Draft, event: RecordingEvent): void {
+  const { recording } = draft;
+  switch (event.type) {
+    case 'fixes':
+      return applyFixes(draft, event.fixes);
+    case 'tick':
+      return advanceClock(draft, event.timestampMs);
+    case 'pause':
+      return endActivePhase(draft, 'paused', event.timestampMs);
+    case 'stop':
+      return endActivePhase(draft, 'finished', event.timestampMs);
+    case 'resume':
+      if (recording.phase === 'paused') resumeActivePhase(draft, event.timestampMs);
+      return;
+    case 'continue':
+      // Until the next fix, so that the downtime is measured as a gap even with auto-pause off.
+      recording.countsStops = false;
+      return advanceClock(draft, event.timestampMs);
+  }
+}
+
+/** Returns the recording after `event`. It reads no clock and leaves its arguments unchanged. */
+export function reduceRecording(
+  recording: Recording,
+  event: RecordingEvent,
+  options: RecordingOptions,
+): RecordingResult {
+  if (recording.phase === 'finished') return { recording, points: [] };
+  const draft: Draft = { recording: { ...recording }, points: [], options };
+  applyEvent(draft, event);
+  return { recording: draft.recording, points: draft.points };
+}

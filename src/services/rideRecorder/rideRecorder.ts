@@ -1,0 +1,140 @@
+import type { LocationUpdateMode } from '@/adapters/types';
+import { updateRide } from '@/db/rideRepository';
+import type { Fix } from '@/lib/models';
+import { startRecording } from '@/lib/recording/recording';
+import { createSerialQueue } from '@/lib/serialQueue';
+import { createRecorderCore, type RecorderDependencies } from './recorderCore';
+import { getRestoredState, IDLE_STATE } from './recorderState';
+import {
+  deleteUnsavedRide,
+  readUnsavedRide,
+  writeSavedRide,
+  writeStartedRide,
+} from './rideStorage';
+import type { RideRecorder } from './types';
+
+export function createRideRecorder(dependencies: RecorderDependencies): RideRecorder {
+  const { adapters, database, settings } = dependencies;
+  const enqueue = createSerialQueue();
+  const core = createRecorderCore(dependencies, enqueue);
+  const { store } = core;
+  let isRestored = false;
+  /** Delivered fixes wait here for as long as the ride cannot be read. */
+  let queuedFixes: Fix[] = [];
+
+  /** Resolves to null if the system refuses; the ride goes on, and `restartUpdates` tries again. */
+  function startUpdates(): Promise<LocationUpdateMode | null> {
+    return adapters.location.startUpdates(handleFixes).catch(() => null);
+  }
+
+  /** If this fails, the next delivery finds no ride and stops the updates again. */
+  function stopUpdates(): Promise<void> {
+    return adapters.location.stopUpdates().catch(() => undefined);
+  }
+
+  async function restoreOnce(): Promise<void> {
+    if (isRestored) return;
+    // Unreadable settings must not cost a ride; the defaults apply.
+    await settings.load().catch(() => undefined);
+    const { ride, recording } = await database.read(readUnsavedRide);
+    if (ride && recording) core.openRide(ride.id, recording);
+    else await stopUpdates();
+    store.setState(ride ? getRestoredState(ride, recording) : IDLE_STATE);
+    isRestored = true;
+  }
+
+  function runCommand(command: () => Promise<void>): Promise<void> {
+    return enqueue(async () => {
+      await restoreOnce();
+      await command();
+    });
+  }
+
+  async function recordQueuedFixes(): Promise<void> {
+    const fixes = queuedFixes;
+    queuedFixes = [];
+    if (core.getActiveRecording() === null) await stopUpdates();
+    else if (fixes.length > 0) await core.dispatch({ type: 'fixes', fixes });
+  }
+
+  function handleFixes(fixes: Fix[]): Promise<void> {
+    return enqueue(async () => {
+      for (const fix of fixes) queuedFixes.push(fix);
+      await restoreOnce();
+      await recordQueuedFixes();
+    }).catch(() => store.setState({ hasWriteFailure: true }));
+  }
+
+  async function start(vehicleId: string, routeId: string | null): Promise<void> {
+    if (store.getState().currentRide) return;
+    const currentRide = { id: adapters.createId(), vehicleId, routeId };
+    const recording = startRecording(adapters.getNowMs(), settings.store.getState());
+    await database.write((sql) => writeStartedRide(sql, currentRide, recording));
+    core.openRide(currentRide.id, recording);
+    const updateMode = await startUpdates();
+    store.setState({ ...IDLE_STATE, rideState: 'recording', currentRide, updateMode });
+  }
+
+  async function continueRide(): Promise<void> {
+    if (!store.getState().isInterrupted) return;
+    const type = store.getState().rideState === 'paused' ? 'resume' : 'continue';
+    const event = { type, timestampMs: adapters.getNowMs() } as const;
+    await core.dispatch(event, { isInterrupted: false, updateMode: await startUpdates() });
+  }
+
+  async function restartUpdates(): Promise<void> {
+    if (core.getActiveRecording()) store.setState({ updateMode: await startUpdates() });
+  }
+
+  async function setRoute(routeId: string | null): Promise<void> {
+    const { currentRide } = store.getState();
+    if (currentRide === null || currentRide.routeId === routeId) return;
+    await database.write((sql) => updateRide(sql, currentRide.id, { routeId }));
+    store.setState({ currentRide: { ...currentRide, routeId } });
+  }
+
+  async function dispatchCommand(type: 'pause' | 'resume'): Promise<void> {
+    if (core.getActiveRecording()) await core.dispatch({ type, timestampMs: adapters.getNowMs() });
+  }
+
+  async function stop(): Promise<void> {
+    const recording = core.getActiveRecording();
+    if (recording === null) return;
+    // An interrupted ride ended when it was last recorded, however much later it is finished.
+    const timestampMs = store.getState().isInterrupted ? recording.clockMs : adapters.getNowMs();
+    await core.dispatch({ type: 'stop', timestampMs }, { isInterrupted: false, updateMode: null });
+    await stopUpdates();
+  }
+
+  /** Runs `write` on the ride that waits on Ride summary. If it rejects, the ride still waits. */
+  async function closeStoppedRide(write: (rideId: string) => Promise<void>): Promise<void> {
+    const { currentRide } = store.getState();
+    if (currentRide === null || core.getActiveRecording()) return;
+    await write(currentRide.id);
+    core.closeRide();
+  }
+
+  return {
+    store,
+    handleFixes,
+    restore: () => enqueue(restoreOnce),
+    start: (vehicleId, routeId) => runCommand(() => start(vehicleId, routeId ?? null)),
+    pause: () => runCommand(() => dispatchCommand('pause')),
+    resume: () => runCommand(() => dispatchCommand('resume')),
+    continueRide: () => runCommand(continueRide),
+    restartUpdates: () => runCommand(restartUpdates),
+    setRoute: (routeId) => runCommand(() => setRoute(routeId)),
+    stop: () => runCommand(stop),
+    save: (details) =>
+      runCommand(() =>
+        closeStoppedRide(async (rideId) => {
+          await core.commit();
+          await database.write((sql) => writeSavedRide(sql, rideId, details));
+        }),
+      ),
+    discard: () =>
+      runCommand(() =>
+        closeStoppedRide((rideId) => database.write((sql) => deleteUnsavedRide(sql, rideId))),
+      ),
+  };
+}

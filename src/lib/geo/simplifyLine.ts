@@ -13,5 +13,6 @@ export function simplifyLine(positions: readonly LatLon[], resolution: number): 
   });
   const { minX, minY, maxX, maxY } = getBounds(points);
   const tolerance = Math.max(maxX - minX, maxY - minY) / resolution;
-  return simplify(points, tolerance).map((point) => point.position);
+  // simplify-js returns the objects that it was given, which its types do not express.
+  return (simplify(points, tolerance) as typeof points).map((point) => point.position);
 }

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { type ColorRole, type TextVariant, typography } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+
+/** Layouts are checked up to twice the default text size. */
+export const MAX_TEXT_SCALE = 2;
+
+const MUTED_VARIANTS: TextVariant[] = ['secondary', 'caption', 'label', 'largeLabel'];
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  /** Defaults to `onSurfaceVariant` for secondary text and labels, else `onSurface`. */
+  color?: ColorRole;
+}
+
+export function AppText({ variant = 'body', color, style, ...props }: AppTextProps): ReactElement {
+  const colors = useColors();
+  const colorRole = color ?? (MUTED_VARIANTS.includes(variant) ? 'onSurfaceVariant' : 'onSurface');
+  return (
+    <Text
+      // Figures are large already, and would not fit side by side if they grew.
+      maxFontSizeMultiplier={variant.endsWith('Figure') ? 1 : MAX_TEXT_SCALE}
+      style={[typography[variant], { color: colors[colorRole] }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { radii, spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+interface AppDialogProps {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  /** Omitted when the rider has to choose one of the buttons. */
+  onDismiss?(): void;
+  /** Further content and the buttons, stacked under the message. */
+  children: ReactNode;
+}
+
+export function AppDialog({
+  isVisible,
+  title,
+  message,
+  onDismiss,
+  children,
+}: AppDialogProps): ReactElement | null {
+  const colors = useColors();
+  if (!isVisible) return null;
+  return (
+    <Portal>
+      <Dialog
+        visible
+        dismissable={onDismiss !== undefined}
+        onDismiss={onDismiss}
+        style={[
+          styles.dialog,
+          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        ]}
+      >
+        <ScrollView style={styles.scrollArea} contentContainerStyle={styles.content}>
+          <AppText variant="heading" role="heading">
+            {title}
+          </AppText>
+          <AppText color="onSurfaceVariant">{message}</AppText>
+          <View style={styles.actions}>{children}</View>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+interface ConfirmDialogProps extends Pick<AppDialogProps, 'isVisible' | 'title' | 'message'> {
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+export function ConfirmDialog({
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+  ...dialogProps
+}: ConfirmDialogProps): ReactElement {
+  return (
+    <AppDialog {...dialogProps} onDismiss={onCancel}>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel} variant="plain" onPress={onCancel} />
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '92%',
+    marginHorizontal: 0,
+    borderRadius: radii.panel,
+    borderWidth: 1,
+  },
+  // Paper gives a dialog's first child a top margin, which the padding replaces.
+  scrollArea: { marginTop: 0 },
+  content: { padding: spacing.xl, paddingBottom: spacing.lg, gap: spacing.sm },
+  actions: { marginTop: spacing.md, gap: spacing.sm },
+});

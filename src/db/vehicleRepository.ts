@@ -1,6 +1,6 @@
 import type { SqlDriver } from '@/adapters/types';
 import type { Vehicle, VehicleWithTotals } from '@/lib/models';
-import { insertRow } from './rows';
+import { insertRow, updateRow } from './rows';
 
 type VehicleRow = Omit<VehicleWithTotals, 'motorised' | 'archived' | 'totalOdometerM'> & {
   motorised: number;
@@ -25,4 +25,45 @@ export async function listVehicles(sql: SqlDriver): Promise<VehicleWithTotals[]>
 
 export function insertVehicle(sql: SqlDriver, vehicle: Vehicle): Promise<void> {
   return insertRow(sql, 'vehicles', vehicle);
+}
+
+export type VehicleChanges = Partial<Omit<Vehicle, 'id' | 'createdAt'>>;
+
+export function updateVehicle(
+  sql: SqlDriver,
+  vehicleId: string,
+  changes: VehicleChanges,
+): Promise<void> {
+  return updateRow(sql, 'vehicles', vehicleId, changes);
+}
+
+/**
+ * Moves `startOdometerM` so that the total odometer equals the dashboard's `readingM`. The dashboard
+ * already includes an unsaved ride, so that ride counts as recorded distance here.
+ * Throws a `RangeError` if `readingM` is below the recorded distance.
+ */
+export async function setOdometer(
+  sql: SqlDriver,
+  vehicleId: string,
+  readingM: number,
+): Promise<void> {
+  const recordedDistanceM = await getRecordedDistanceM(sql, vehicleId);
+  if (readingM < recordedDistanceM) {
+    throw new RangeError(`readingM ${readingM} is below the recorded ${recordedDistanceM} m`);
+  }
+  await updateVehicle(sql, vehicleId, { startOdometerM: readingM - recordedDistanceM });
+}
+
+/** Sums the distance of a vehicle's rides, an unsaved one included. */
+export async function getRecordedDistanceM(sql: SqlDriver, vehicleId: string): Promise<number> {
+  const [{ distanceM }] = await sql.getAll<{ distanceM: number }>(
+    'SELECT total(distanceM) AS distanceM FROM rides WHERE vehicleId = ?',
+    [vehicleId],
+  );
+  return distanceM;
+}
+
+/** Deletes a vehicle with its rides, fuel entries, maintenance tasks and maintenance records. */
+export async function deleteVehicle(sql: SqlDriver, vehicleId: string): Promise<void> {
+  await sql.run('DELETE FROM vehicles WHERE id = ?', [vehicleId]);
 }

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Card, Divider } from '@/components/common/Card';
+import { Figure, FigureRow } from '@/components/common/Figure';
+import { Row } from '@/components/common/Row';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLiveOdometer } from '@/hooks/useLiveOdometer';
+import { formatCostPerDistance, formatRange } from '@/lib/fuel/fuelFigures';
+import type { FuelSummary } from '@/lib/fuel/fuelSummary';
+import { getRangeLeftM } from '@/lib/fuel/range';
+import type { FuelEntry, VehicleWithTotals } from '@/lib/models';
+import { ConsumptionTrend } from './ConsumptionTrend';
+
+const UNKNOWN_FIGURE = '–';
+
+interface FuelSummaryCardProps {
+  vehicle: VehicleWithTotals;
+  entries: readonly FuelEntry[];
+  summary: FuelSummary;
+}
+
+export function FuelSummaryCard({ vehicle, entries, summary }: FuelSummaryCardProps): ReactElement {
+  const formatter = useFormatter();
+  const { intervals, avgConsumptionLPer100Km, costPerMetre, range } = summary;
+  const rangeLeftM = getRangeLeftM(range, useLiveOdometer(vehicle));
+
+  if (avgConsumptionLPer100Km === null) {
+    return (
+      <Card>
+        <Figure label="Average" size="large" value={UNKNOWN_FIGURE} />
+        <AppText variant="secondary">
+          Consumption is measured from one full tank to the next. It appears with your next full
+          tanks.
+        </AppText>
+      </Card>
+    );
+  }
+
+  const totalCost = entries.reduce((total, entry) => total + (entry.cost ?? 0), 0);
+  return (
+    <Card>
+      <Row style={styles.mainFigures}>
+        <Figure
+          label="Average"
+          size="large"
+          value={formatter.formatConsumption(avgConsumptionLPer100Km)}
+        />
+        {rangeLeftM !== null && (
+          <Figure label="Range left" size="large" value={formatRange(formatter, rangeLeftM)} />
+        )}
+      </Row>
+      <ConsumptionTrend intervals={intervals} avgConsumptionLPer100Km={avgConsumptionLPer100Km} />
+      {rangeLeftM === null && (
+        <AppText variant="secondary">
+          {vehicle.tankCapacityL === null
+            ? 'Edit this vehicle and add its tank size to see the range left.'
+            : 'The range left returns with your next full tank.'}
+        </AppText>
+      )}
+      {costPerMetre !== null && (
+        <>
+          <Divider />
+          <FigureRow>
+            <Figure
+              label={`Cost per ${formatter.units.distance.symbol}`}
+              value={formatCostPerDistance(formatter, costPerMetre)}
+            />
+            <Figure label="Total spent" value={formatter.formatCost(totalCost)} />
+          </FigureRow>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  mainFigures: { flexWrap: 'wrap', justifyContent: 'space-between' },
+});

@@ -1,0 +1,17 @@
+import type { LatLon } from '@/lib/models';
+
+/** Values that the file omits or garbles are null. */
+export interface GpxPoint extends LatLon {
+  timestampMs: number | null;
+  altitudeM: number | null;
+  speedMps: number | null;
+}
+
+/** A `trk` or `rte` element that forms a line. A `rte` has one segment. */
+export interface GpxTrack {
+  name: string;
+  segments: GpxPoint[][];
+}
+
+/** Seven decimals of a degree are about 1 cm. */
+export const COORDINATE_FRACTION_DIGITS = 7;

@@ -1,5 +1,6 @@
 import type { SqlDriver } from '@/adapters/types';
 import type { Vehicle, VehicleWithTotals } from '@/lib/models';
+import { getUnsavedRide } from './rideRepository';
 import { insertRow, updateRow } from './rows';
 
 type VehicleRow = Omit<VehicleWithTotals, 'motorised' | 'archived' | 'totalOdometerM'> & {
@@ -23,11 +24,18 @@ export async function listVehicles(sql: SqlDriver): Promise<VehicleWithTotals[]>
   }));
 }
 
+export async function getVehicle(
+  sql: SqlDriver,
+  vehicleId: string,
+): Promise<VehicleWithTotals | null> {
+  return (await listVehicles(sql)).find(({ id }) => id === vehicleId) ?? null;
+}
+
 export function insertVehicle(sql: SqlDriver, vehicle: Vehicle): Promise<void> {
   return insertRow(sql, 'vehicles', vehicle);
 }
 
-export type VehicleChanges = Partial<Omit<Vehicle, 'id' | 'createdAt'>>;
+type VehicleChanges = Partial<Omit<Vehicle, 'id' | 'createdAt'>>;
 
 export function updateVehicle(
   sql: SqlDriver,
@@ -63,7 +71,19 @@ export async function getRecordedDistanceM(sql: SqlDriver, vehicleId: string): P
   return distanceM;
 }
 
+async function assertNoUnsavedRide(sql: SqlDriver, vehicleId: string): Promise<void> {
+  if ((await getUnsavedRide(sql))?.vehicleId === vehicleId) {
+    throw new Error(`Vehicle ${vehicleId} has an unsaved ride`);
+  }
+}
+
+export async function archiveVehicle(sql: SqlDriver, vehicleId: string): Promise<void> {
+  await assertNoUnsavedRide(sql, vehicleId);
+  await updateVehicle(sql, vehicleId, { archived: true });
+}
+
 /** Deletes a vehicle with its rides, fuel entries, maintenance tasks and maintenance records. */
 export async function deleteVehicle(sql: SqlDriver, vehicleId: string): Promise<void> {
+  await assertNoUnsavedRide(sql, vehicleId);
   await sql.run('DELETE FROM vehicles WHERE id = ?', [vehicleId]);
 }

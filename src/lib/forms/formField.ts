@@ -26,3 +26,9 @@ export function keepStoredValue<Value>(
     }),
   };
 }
+
+/** The arguments of react-hook-form's `useForm`: initial input, and the schema that parses it. */
+export interface FormDefinition<Input, Output> {
+  defaultValues: Input;
+  schema: z.ZodType<Output, Input>;
+}

@@ -1,0 +1,140 @@
+import type { ReactElement } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { FormContent } from '@/components/common/FormContent';
+import { TextField } from '@/components/common/FormFields';
+import { Fill, Row } from '@/components/common/Row';
+import { DeleteButton } from '@/components/vehicle/DeleteButton';
+import {
+  deleteMaintenanceTask,
+  insertMaintenanceTask,
+  updateMaintenanceTask,
+} from '@/db/maintenanceRepository';
+import { useDatabaseAction } from '@/hooks/useAction';
+import { useDefinedForm } from '@/hooks/useDefinedForm';
+import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { useFormatter } from '@/hooks/useFormatter';
+import { type LeaveGuard, useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLiveOdometer } from '@/hooks/useLiveOdometer';
+import { useServices } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+import { formatCount } from '@/lib/format/numberFormatter';
+import { defineTaskForm, formatIntervalInput, type TaskDetails } from '@/lib/maintenance/taskForm';
+import type { MaintenanceLog } from '@/lib/maintenance/taskProgress';
+import type { TaskSuggestion } from '@/lib/maintenance/taskSuggestions';
+import type { MaintenanceTask, VehicleWithTotals } from '@/lib/models';
+import { ReadingFields } from './ReadingFields';
+import { SuggestionChips } from './SuggestionChips';
+
+interface DeleteTaskButtonProps {
+  task: MaintenanceTask;
+  recordCount: number;
+  leaveGuard: LeaveGuard;
+}
+
+function DeleteTaskButton({ task, recordCount, leaveGuard }: DeleteTaskButtonProps): ReactElement {
+  const recordsText = formatCount(useFormatter(), recordCount, 'service record');
+  const deletion = useDeleteAction(
+    (sql) => deleteMaintenanceTask(sql, task.id),
+    leaveGuard.leave,
+    'Reminder deleted',
+  );
+  const message =
+    recordCount > 0
+      ? `Its ${recordsText} will be deleted too. This cannot be undone.`
+      : 'You will no longer be reminded of it.';
+  return (
+    <DeleteButton
+      label="Delete reminder"
+      action={deletion}
+      dialog={{ title: `Delete ${task.name}?`, message }}
+    />
+  );
+}
+
+interface TaskFormProps {
+  vehicle: VehicleWithTotals;
+  log: MaintenanceLog;
+  /** Null for a new task. */
+  task: MaintenanceTask | null;
+}
+
+export function TaskForm({ vehicle, log, task }: TaskFormProps): ReactElement {
+  const formatter = useFormatter();
+  const { createId, haptics } = useServices().adapters;
+  const now = { date: useToday(), odometerM: useLiveOdometer(vehicle) };
+  const form = useDefinedForm(defineTaskForm(formatter, task, now));
+  const { control } = form;
+  const name = useWatch({ control, name: 'name' });
+  const leaveGuard = useLeaveGuard(form.formState.isDirty);
+  const recordCount = log.records.filter(({ taskId }) => taskId === task?.id).length;
+
+  const save = useDatabaseAction((sql, details: TaskDetails) =>
+    task
+      ? updateMaintenanceTask(sql, task.id, details)
+      : insertMaintenanceTask(sql, { ...details, id: createId(), vehicleId: vehicle.id }),
+  );
+
+  async function saveAndLeave(details: TaskDetails): Promise<void> {
+    if (!(await save.run(details))) return;
+    haptics.playSuccess();
+    leaveGuard.leave();
+  }
+
+  function applySuggestion(suggestion: TaskSuggestion): void {
+    form.reset(
+      { ...form.getValues(), ...formatIntervalInput(formatter, suggestion) },
+      { keepDefaultValues: true },
+    );
+  }
+
+  return (
+    <FormContent
+      leaveGuard={leaveGuard}
+      isSaving={save.isPending}
+      onSave={form.handleSubmit(saveAndLeave)}
+    >
+      {!task && (
+        <SuggestionChips
+          vehicleType={vehicle.type}
+          existingTasks={log.tasks}
+          selectedName={name}
+          onSelect={applySuggestion}
+        />
+      )}
+      <TextField control={control} name="name" label="Task" placeholder="What needs doing" />
+      <Row style={styles.intervals}>
+        <Fill>
+          <TextField
+            control={control}
+            name="intervalM"
+            label="Distance"
+            suffix={formatter.units.distance.symbol}
+            inputMode="decimal"
+          />
+        </Fill>
+        <Fill>
+          <TextField
+            control={control}
+            name="intervalMonths"
+            label="Time"
+            suffix="months"
+            inputMode="numeric"
+          />
+        </Fill>
+      </Row>
+      <AppText variant="secondary">
+        How often it is due. With both, whichever comes first counts.
+      </AppText>
+      {recordCount === 0 && (
+        <FormProvider {...form}>
+          <ReadingFields vehicle={vehicle} dateLabel="Last done on" odometerLabel="Last done at" />
+        </FormProvider>
+      )}
+      {task && <DeleteTaskButton task={task} recordCount={recordCount} leaveGuard={leaveGuard} />}
+    </FormContent>
+  );
+}
+
+const styles = StyleSheet.create({ intervals: { alignItems: 'flex-start' } });

@@ -1,6 +1,18 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { listVehicles } from '@/db/vehicleRepository';
+import {
+  getRecordedDistanceM,
+  getVehicle,
+  listVehicles,
+  setOdometer,
+} from '@/db/vehicleRepository';
+import {
+  countVehicleRecords,
+  getVehicleStatistics,
+  type VehicleRecordCounts,
+  type VehicleStatistics,
+} from '@/db/vehicleStatisticsRepository';
 import type { VehicleWithTotals } from '@/lib/models';
+import { type Action, useDatabaseAction } from './useAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 /** All vehicles, archived ones included. */
@@ -9,8 +21,28 @@ export function useVehicles(): UseQueryResult<VehicleWithTotals[]> {
 }
 
 export function useVehicle(vehicleId: string): UseQueryResult<VehicleWithTotals | null> {
-  return useDatabaseQuery(
-    ['vehicle', vehicleId],
-    async (sql) => (await listVehicles(sql)).find((vehicle) => vehicle.id === vehicleId) ?? null,
+  return useDatabaseQuery(['vehicle', vehicleId], (sql) => getVehicle(sql, vehicleId));
+}
+
+export function useVehicleStatistics(vehicleId: string): UseQueryResult<VehicleStatistics> {
+  return useDatabaseQuery(['vehicleStatistics', vehicleId], (sql) =>
+    getVehicleStatistics(sql, vehicleId),
+  );
+}
+
+export function useVehicleRecordCounts(vehicleId: string): UseQueryResult<VehicleRecordCounts> {
+  return useDatabaseQuery(['vehicleRecordCounts', vehicleId], (sql) =>
+    countVehicleRecords(sql, vehicleId),
+  );
+}
+
+/** Takes a validated reading in metres, which rounding may have left below the recorded distance. */
+export function useSetOdometer(vehicleId: string): Action<number> {
+  return useDatabaseAction(
+    async (sql, readingM: number) => {
+      const recordedDistanceM = await getRecordedDistanceM(sql, vehicleId);
+      await setOdometer(sql, vehicleId, Math.max(readingM, recordedDistanceM));
+    },
+    { successMessage: 'Odometer updated' },
   );
 }

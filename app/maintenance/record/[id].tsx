@@ -11,8 +11,14 @@ export default function EditRecordScreen(): ReactElement {
   return (
     <Screen>
       <BackHeader title="Edit service record" />
-      <QueryContent query={useMaintenanceRecord(id)} skeletonHeights={[72, 78, 78, 78, 78]} recordName="Service record">
-        {({ vehicle, task, record }) => <RecordForm vehicle={vehicle} task={task} record={record} />}
+      <QueryContent
+        query={useMaintenanceRecord(id)}
+        skeletonHeights={[72, 78, 78, 78, 78]}
+        recordName="Service record"
+      >
+        {({ vehicle, task, record }) => (
+          <RecordForm vehicle={vehicle} task={task} record={record} />
+        )}
       </QueryContent>
     </Screen>
   );

@@ -11,7 +11,11 @@ export default function NewRecordScreen(): ReactElement {
   return (
     <Screen>
       <BackHeader title="Mark done" />
-      <QueryContent query={useMaintenanceTask(taskId)} skeletonHeights={[72, 78, 78, 78, 78]} recordName="Reminder">
+      <QueryContent
+        query={useMaintenanceTask(taskId)}
+        skeletonHeights={[72, 78, 78, 78, 78]}
+        recordName="Reminder"
+      >
         {({ vehicle, task }) => <RecordForm vehicle={vehicle} task={task} record={null} />}
       </QueryContent>
     </Screen>

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { BackHeader } from '@/components/common/Header';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
-import { TASK_FORM_SKELETON_HEIGHTS, TaskFormLoader } from '@/components/maintenance/TaskFormLoader';
+import {
+  TASK_FORM_SKELETON_HEIGHTS,
+  TaskFormLoader,
+} from '@/components/maintenance/TaskFormLoader';
 import { useMaintenanceTask } from '@/hooks/useMaintenance';
 
 export default function EditTaskScreen(): ReactElement {
@@ -11,7 +14,11 @@ export default function EditTaskScreen(): ReactElement {
   return (
     <Screen>
       <BackHeader title="Edit reminder" />
-      <QueryContent query={useMaintenanceTask(id)} skeletonHeights={TASK_FORM_SKELETON_HEIGHTS} recordName="Reminder">
+      <QueryContent
+        query={useMaintenanceTask(id)}
+        skeletonHeights={TASK_FORM_SKELETON_HEIGHTS}
+        recordName="Reminder"
+      >
         {({ vehicle, task }) => <TaskFormLoader vehicle={vehicle} task={task} />}
       </QueryContent>
     </Screen>

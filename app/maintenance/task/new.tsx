@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { BackHeader } from '@/components/common/Header';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
-import { TASK_FORM_SKELETON_HEIGHTS, TaskFormLoader } from '@/components/maintenance/TaskFormLoader';
+import {
+  TASK_FORM_SKELETON_HEIGHTS,
+  TaskFormLoader,
+} from '@/components/maintenance/TaskFormLoader';
 import { useVehicle } from '@/hooks/useVehicles';
 
 export default function NewTaskScreen(): ReactElement {
@@ -11,7 +14,11 @@ export default function NewTaskScreen(): ReactElement {
   return (
     <Screen>
       <BackHeader title="New reminder" />
-      <QueryContent query={useVehicle(vehicleId)} skeletonHeights={TASK_FORM_SKELETON_HEIGHTS} recordName="Vehicle">
+      <QueryContent
+        query={useVehicle(vehicleId)}
+        skeletonHeights={TASK_FORM_SKELETON_HEIGHTS}
+        recordName="Vehicle"
+      >
         {(vehicle) => <TaskFormLoader vehicle={vehicle} task={null} />}
       </QueryContent>
     </Screen>

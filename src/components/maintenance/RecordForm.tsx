@@ -10,11 +10,11 @@ import {
   insertMaintenanceRecord,
   updateMaintenanceRecord,
 } from '@/db/maintenanceRepository';
-import { useDatabaseAction } from '@/hooks/useAction';
 import { useDefinedForm } from '@/hooks/useDefinedForm';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
 import { useFormatter } from '@/hooks/useFormatter';
-import { type LeaveGuard, useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useFormScreen } from '@/hooks/useFormScreen';
+import type { LeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLiveOdometer } from '@/hooks/useLiveOdometer';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
@@ -28,7 +28,11 @@ interface DeleteRecordButtonProps {
   leaveGuard: LeaveGuard;
 }
 
-function DeleteRecordButton({ record, taskName, leaveGuard }: DeleteRecordButtonProps): ReactElement {
+function DeleteRecordButton({
+  record,
+  taskName,
+  leaveGuard,
+}: DeleteRecordButtonProps): ReactElement {
   const dateText = useFormatter().formatDate(record.date, 'dayYear');
   const deletion = useDeleteAction(
     (sql) => deleteMaintenanceRecord(sql, record.id),
@@ -56,31 +60,21 @@ interface RecordFormProps {
 
 export function RecordForm({ vehicle, task, record }: RecordFormProps): ReactElement {
   const formatter = useFormatter();
-  const { createId, haptics } = useServices().adapters;
+  const { createId } = useServices().adapters;
   const now = { date: useToday(), odometerM: useLiveOdometer(vehicle) };
   const form = useDefinedForm(defineRecordForm(formatter, record, now));
-  const leaveGuard = useLeaveGuard(form.formState.isDirty);
 
-  const save = useDatabaseAction(
+  const formScreen = useFormScreen(
+    form,
     (sql, details: RecordDetails) =>
       record
         ? updateMaintenanceRecord(sql, record.id, details)
         : insertMaintenanceRecord(sql, { ...details, id: createId(), taskId: task.id }),
-    { successMessage: record ? 'Service record saved' : `${task.name} marked done` },
+    record ? 'Service record saved' : `${task.name} marked done`,
   );
 
-  async function saveAndLeave(details: RecordDetails): Promise<void> {
-    if (!(await save.run(details))) return;
-    haptics.playSuccess();
-    leaveGuard.leave();
-  }
-
   return (
-    <FormContent
-      leaveGuard={leaveGuard}
-      isSaving={save.isPending}
-      onSave={form.handleSubmit(saveAndLeave)}
-    >
+    <FormContent {...formScreen}>
       <ListRow
         title={task.name}
         description={vehicle.name}
@@ -99,7 +93,11 @@ export function RecordForm({ vehicle, task, record }: RecordFormProps): ReactEle
       />
       <TextField control={form.control} name="note" label="Note" placeholder="Optional" multiline />
       {record && (
-        <DeleteRecordButton record={record} taskName={task.name} leaveGuard={leaveGuard} />
+        <DeleteRecordButton
+          record={record}
+          taskName={task.name}
+          leaveGuard={formScreen.leaveGuard}
+        />
       )}
     </FormContent>
   );

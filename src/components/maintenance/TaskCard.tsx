@@ -12,11 +12,7 @@ import { TONES } from '@/components/common/tones';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { TaskProgress } from '@/lib/maintenance/taskProgress';
-import {
-  describeDuePoint,
-  describeIntervals,
-  describeRemainder,
-} from '@/lib/maintenance/taskText';
+import { describeDuePoint, describeIntervals, describeRemainder } from '@/lib/maintenance/taskText';
 import { TASK_STATUS_DISPLAY } from './taskStatuses';
 
 function capitalizeSentence(text: string): string {

@@ -11,11 +11,11 @@ import {
   insertMaintenanceTask,
   updateMaintenanceTask,
 } from '@/db/maintenanceRepository';
-import { useDatabaseAction } from '@/hooks/useAction';
 import { useDefinedForm } from '@/hooks/useDefinedForm';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
 import { useFormatter } from '@/hooks/useFormatter';
-import { type LeaveGuard, useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useFormScreen } from '@/hooks/useFormScreen';
+import type { LeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLiveOdometer } from '@/hooks/useLiveOdometer';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
@@ -62,25 +62,18 @@ interface TaskFormProps {
 
 export function TaskForm({ vehicle, log, task }: TaskFormProps): ReactElement {
   const formatter = useFormatter();
-  const { createId, haptics } = useServices().adapters;
+  const { createId } = useServices().adapters;
   const now = { date: useToday(), odometerM: useLiveOdometer(vehicle) };
   const form = useDefinedForm(defineTaskForm(formatter, task, now));
   const { control } = form;
   const name = useWatch({ control, name: 'name' });
-  const leaveGuard = useLeaveGuard(form.formState.isDirty);
   const recordCount = log.records.filter(({ taskId }) => taskId === task?.id).length;
 
-  const save = useDatabaseAction((sql, details: TaskDetails) =>
+  const formScreen = useFormScreen(form, (sql, details: TaskDetails) =>
     task
       ? updateMaintenanceTask(sql, task.id, details)
       : insertMaintenanceTask(sql, { ...details, id: createId(), vehicleId: vehicle.id }),
   );
-
-  async function saveAndLeave(details: TaskDetails): Promise<void> {
-    if (!(await save.run(details))) return;
-    haptics.playSuccess();
-    leaveGuard.leave();
-  }
 
   function applySuggestion(suggestion: TaskSuggestion): void {
     form.reset(
@@ -90,11 +83,7 @@ export function TaskForm({ vehicle, log, task }: TaskFormProps): ReactElement {
   }
 
   return (
-    <FormContent
-      leaveGuard={leaveGuard}
-      isSaving={save.isPending}
-      onSave={form.handleSubmit(saveAndLeave)}
-    >
+    <FormContent {...formScreen}>
       {!task && (
         <SuggestionChips
           vehicleType={vehicle.type}
@@ -132,7 +121,13 @@ export function TaskForm({ vehicle, log, task }: TaskFormProps): ReactElement {
           <ReadingFields vehicle={vehicle} dateLabel="Last done on" odometerLabel="Last done at" />
         </FormProvider>
       )}
-      {task && <DeleteTaskButton task={task} recordCount={recordCount} leaveGuard={leaveGuard} />}
+      {task && (
+        <DeleteTaskButton
+          task={task}
+          recordCount={recordCount}
+          leaveGuard={formScreen.leaveGuard}
+        />
+      )}
     </FormContent>
   );
 }

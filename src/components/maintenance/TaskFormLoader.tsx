@@ -14,7 +14,10 @@ interface TaskFormLoaderProps {
 /** Reads the vehicle's other tasks and records, on which the form's content depends. */
 export function TaskFormLoader({ vehicle, task }: TaskFormLoaderProps): ReactElement {
   return (
-    <QueryContent query={useMaintenanceLog(vehicle.id)} skeletonHeights={TASK_FORM_SKELETON_HEIGHTS}>
+    <QueryContent
+      query={useMaintenanceLog(vehicle.id)}
+      skeletonHeights={TASK_FORM_SKELETON_HEIGHTS}
+    >
       {(log) => <TaskForm vehicle={vehicle} log={log} task={task} />}
     </QueryContent>
   );

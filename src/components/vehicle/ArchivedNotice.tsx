@@ -64,7 +64,11 @@ export function ArchivedNotice({ vehicle }: { vehicle: Vehicle }): ReactElement 
       >
         <Button label="Restore vehicle" isBusy={restore.isPending} onPress={restoreOrRename} />
       </Notice>
-      <Sheet isVisible={isRenaming} title="Choose a new name" onDismiss={() => setIsRenaming(false)}>
+      <Sheet
+        isVisible={isRenaming}
+        title="Choose a new name"
+        onDismiss={() => setIsRenaming(false)}
+      >
         <RenameForm name={vehicle.name} takenNames={takenNames} restore={restore} />
       </Sheet>
     </>

@@ -6,12 +6,16 @@ import { Field } from '@/components/common/Field';
 import { FormContent } from '@/components/common/FormContent';
 import { SwitchField, TextField } from '@/components/common/FormFields';
 import { insertVehicle, updateVehicle } from '@/db/vehicleRepository';
-import { useDatabaseAction } from '@/hooks/useAction';
 import { useDefinedForm } from '@/hooks/useDefinedForm';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useFormScreen } from '@/hooks/useFormScreen';
 import { useServices } from '@/hooks/useServices';
-import { type Vehicle, VEHICLE_TYPES, type VehicleType, type VehicleWithTotals } from '@/lib/models';
+import {
+  type Vehicle,
+  VEHICLE_TYPES,
+  type VehicleType,
+  type VehicleWithTotals,
+} from '@/lib/models';
 import {
   defineVehicleForm,
   isMotorisedByDefault,
@@ -28,24 +32,16 @@ interface VehicleFormProps {
 
 export function VehicleForm({ vehicle, allVehicles }: VehicleFormProps): ReactElement {
   const formatter = useFormatter();
-  const { createId, getNowMs, haptics } = useServices().adapters;
-  const { control, formState, handleSubmit, setValue } = useDefinedForm(
-    defineVehicleForm(formatter, vehicle, allVehicles),
-  );
+  const { createId, getNowMs } = useServices().adapters;
+  const form = useDefinedForm(defineVehicleForm(formatter, vehicle, allVehicles));
+  const { control, setValue } = form;
   const [selectedType, isMotorised] = useWatch({ control, name: ['type', 'motorised'] });
-  const leaveGuard = useLeaveGuard(formState.isDirty);
 
-  const save = useDatabaseAction((sql, details: VehicleDetails) => {
+  const formScreen = useFormScreen(form, (sql, details: VehicleDetails) => {
     if (vehicle) return updateVehicle(sql, vehicle.id, details);
     const createdAt = new Date(getNowMs()).toISOString();
     return insertVehicle(sql, { ...details, id: createId(), archived: false, createdAt });
   });
-
-  async function saveAndLeave(details: VehicleDetails): Promise<void> {
-    if (!(await save.run(details))) return;
-    haptics.playSuccess();
-    leaveGuard.leave();
-  }
 
   function selectType(type: VehicleType): void {
     if (type === selectedType) return;
@@ -54,11 +50,7 @@ export function VehicleForm({ vehicle, allVehicles }: VehicleFormProps): ReactEl
   }
 
   return (
-    <FormContent
-      leaveGuard={leaveGuard}
-      isSaving={save.isPending}
-      onSave={handleSubmit(saveAndLeave)}
-    >
+    <FormContent {...formScreen}>
       <TextField
         control={control}
         name="name"
@@ -102,7 +94,7 @@ export function VehicleForm({ vehicle, allVehicles }: VehicleFormProps): ReactEl
           inputMode="decimal"
         />
       )}
-      {vehicle && <VehicleRemovalActions vehicle={vehicle} leaveGuard={leaveGuard} />}
+      {vehicle && <VehicleRemovalActions vehicle={vehicle} leaveGuard={formScreen.leaveGuard} />}
     </FormContent>
   );
 }

@@ -1,0 +1,47 @@
+import { movePosition, wrapDegrees } from '@/lib/geo/distance';
+import type { Camera } from '@/lib/geo/projection';
+import { MS_PER_SECOND } from '@/lib/time';
+
+/** Covers one missed fix. Any longer, the camera would run on after the signal is lost. */
+const MAX_EXTRAPOLATION_MS = 1500;
+
+export interface CameraTransition {
+  camera: Camera;
+  durationMs: number;
+  /** The speed along `camera.headingDeg` at which the camera moves on after `durationMs`. */
+  speedMps: number;
+}
+
+/** Returns the time after which `interpolateCamera` no longer changes. */
+export function getMotionDurationMs({ durationMs, speedMps }: CameraTransition): number {
+  return durationMs + (speedMps > 0 ? MAX_EXTRAPOLATION_MS : 0);
+}
+
+function interpolateAngle(fromDeg: number, toDeg: number, fraction: number): number {
+  return fromDeg + wrapDegrees(toDeg - fromDeg) * fraction;
+}
+
+/**
+ * Returns the camera `elapsedMs` into a transition that began at `from`: linear to its target,
+ * then on at the rider's velocity, so that the camera is still moving when the next fix arrives.
+ */
+export function interpolateCamera(
+  from: Camera,
+  transition: CameraTransition,
+  elapsedMs: number,
+): Camera {
+  const { camera: to, durationMs, speedMps } = transition;
+  if (elapsedMs >= durationMs) {
+    const extrapolationS = Math.min(elapsedMs - durationMs, MAX_EXTRAPOLATION_MS) / MS_PER_SECOND;
+    return { ...to, center: movePosition(to.center, to.headingDeg, speedMps * extrapolationS) };
+  }
+  const fraction = elapsedMs / durationMs;
+  return {
+    center: {
+      lat: from.center.lat + (to.center.lat - from.center.lat) * fraction,
+      lon: wrapDegrees(interpolateAngle(from.center.lon, to.center.lon, fraction)),
+    },
+    zoom: from.zoom + (to.zoom - from.zoom) * fraction,
+    headingDeg: (interpolateAngle(from.headingDeg, to.headingDeg, fraction) + 360) % 360,
+  };
+}

@@ -1,0 +1,89 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LatLon } from '@/lib/models';
+import { type Guidance, updateGuidance } from '@/lib/navigation/guidance';
+import { type PreparedRoute, prepareRoute } from '@/lib/navigation/preparedRoute';
+import { updateRider } from '@/lib/navigation/rider';
+import { createRouteDrawer, type RouteDrawing } from '@/lib/navigation/routeDrawing';
+import type { Services } from '../createServices';
+import type { RecorderState } from '../rideRecorder/types';
+import { createRecenterCountdown } from './recenterCountdown';
+import { createScreenDimmer } from './screenDimmer';
+import { createVoicePrompter } from './voicePrompter';
+
+export interface NavigatorState {
+  /** Null until the first fix. */
+  guidance: Guidance | null;
+  drawing: RouteDrawing;
+  /** The seconds until the camera returns to the rider; null while it follows. */
+  recenterCountdownS: number | null;
+}
+
+/** Guides along one route. It reads the recorder's fixes and never changes the ride. */
+export interface RouteNavigator {
+  route: PreparedRoute;
+  store: StoreApi<NavigatorState>;
+  /** Follows the recorder until the returned function is called. */
+  start(): () => void;
+  /** Allows dimming until the returned function is called, which restores the brightness. */
+  enableDimming(): () => void;
+  handleTouch(): void;
+  /** Starts the recenter countdown, or restarts it. */
+  suspendFollowing(): void;
+  recenter(): void;
+}
+
+export function createRouteNavigator(
+  { adapters, settings, rideRecorder }: Omit<Services, 'database'>,
+  points: LatLon[],
+): RouteNavigator {
+  const route = prepareRoute(points);
+  const drawRoute = createRouteDrawer(route.line);
+  const store = createStore<NavigatorState>(() => ({
+    guidance: null,
+    drawing: drawRoute(points[0], 0),
+    recenterCountdownS: null,
+  }));
+  const dimmer = createScreenDimmer(adapters);
+  const prompter = createVoicePrompter(adapters.speech, settings);
+  const countdown = createRecenterCountdown((recenterCountdownS) =>
+    store.setState({ recenterCountdownS }),
+  );
+
+  function handleRecorderState({ latestFix, speedMps }: RecorderState): void {
+    const previous = store.getState().guidance;
+    const previousRider = previous?.match.rider ?? null;
+    if (latestFix === null || latestFix.timestampMs === previousRider?.timestampMs) return;
+
+    const rider = updateRider(previousRider, latestFix, speedMps);
+    const guidance = updateGuidance(route, previous, rider);
+    // The camera trails by one fix, so the line changes colour at the previous fix's progress.
+    const { anchor } = (previous ?? guidance).match;
+    store.setState({ guidance, drawing: drawRoute(rider.position, anchor?.progressM ?? 0) });
+    dimmer.handleGuidance(guidance);
+    prompter.handleGuidance(guidance);
+  }
+
+  function start(): () => void {
+    handleRecorderState(rideRecorder.store.getState());
+    const unsubscribeFromRecorder = rideRecorder.store.subscribe(handleRecorderState);
+    const unsubscribeFromSettings = settings.store.subscribe(({ isVoiceMuted }) => {
+      if (isVoiceMuted) prompter.stop();
+    });
+    return () => {
+      unsubscribeFromRecorder();
+      unsubscribeFromSettings();
+      countdown.finish();
+      prompter.stop();
+    };
+  }
+
+  return {
+    route,
+    store,
+    start,
+    enableDimming: dimmer.enable,
+    handleTouch: dimmer.handleTouch,
+    suspendFollowing: countdown.restart,
+    recenter: countdown.finish,
+  };
+}

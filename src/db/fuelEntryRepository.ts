@@ -34,8 +34,12 @@ export function insertFuelEntry(sql: SqlDriver, entry: FuelEntry): Promise<void>
   return insertRow(sql, 'fuelEntries', entry);
 }
 
-export function updateFuelEntry(sql: SqlDriver, id: string, fillUp: FillUp): Promise<void> {
-  return updateRow(sql, 'fuelEntries', id, fillUp);
+export function updateFuelEntry(
+  sql: SqlDriver,
+  id: string,
+  changes: Partial<FillUp>,
+): Promise<void> {
+  return updateRow(sql, 'fuelEntries', id, changes);
 }
 
 export async function deleteFuelEntry(sql: SqlDriver, id: string): Promise<void> {

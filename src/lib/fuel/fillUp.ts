@@ -1,7 +1,5 @@
 import type { FuelEntry } from '@/lib/models';
 
-export const MAX_FUEL_VOLUME_L = 500;
-
 /** The content of a fuel entry, without the ids that storage gives it. */
 export type FillUp = Omit<FuelEntry, 'id' | 'vehicleId'>;
 

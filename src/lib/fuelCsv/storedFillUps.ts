@@ -1,0 +1,34 @@
+import type { FillUp } from '@/lib/fuel/fillUp';
+import type { FuelEntry } from '@/lib/models';
+
+/** One fill-up, typed into two apps or converted between units, differs by less than these. */
+export const ODOMETER_TOLERANCE_M = 1000;
+const VOLUME_TOLERANCE_L = 0.06;
+
+/** Identifies a fill-up by its content. */
+export function getFillUpKey({ date, odometerM, volumeL }: FillUp): string {
+  return `${date}_${Math.round(odometerM)}_${volumeL.toFixed(3)}`;
+}
+
+/** The id outlives edits to the entry, so a second import still recognises its row. */
+export function getImportedEntryId(vehicleId: string, fillUp: FillUp): string {
+  return `${vehicleId}_${getFillUpKey(fillUp)}`;
+}
+
+/** Returns a predicate for the fill-ups that `entries`, all of one vehicle, already hold. */
+export function createStoredPredicate(entries: readonly FuelEntry[]): (fillUp: FillUp) => boolean {
+  if (entries.length === 0) return () => false;
+  const ids = new Set(entries.map(({ id }) => id));
+  const entriesByDate = new Map<string, FuelEntry[]>();
+  for (const entry of entries) {
+    entriesByDate.set(entry.date, [...(entriesByDate.get(entry.date) ?? []), entry]);
+  }
+
+  return (fillUp) =>
+    ids.has(getImportedEntryId(entries[0].vehicleId, fillUp)) ||
+    (entriesByDate.get(fillUp.date) ?? []).some(
+      ({ odometerM, volumeL }) =>
+        Math.abs(odometerM - fillUp.odometerM) < ODOMETER_TOLERANCE_M &&
+        Math.abs(volumeL - fillUp.volumeL) < VOLUME_TOLERANCE_L,
+    );
+}

@@ -1,7 +1,7 @@
 import { getDistanceM } from '@/lib/geo/distance';
 import type { Fix } from '@/lib/models';
-import { DRIFT_WINDOW_S } from './estimateSpeed';
-import { getDriftRadiusM, getIntervalS, MAX_ACCURACY_M } from './fixGeometry';
+import { getDriftWindowS } from './estimateSpeed';
+import { exceedsDrift, getDriftRadiusM, getIntervalS, MAX_ACCURACY_M } from './fixGeometry';
 import type { Step } from './measureStep';
 
 /** Time below the speed threshold that makes a stop, and time above it that ends one. */
@@ -35,27 +35,31 @@ function countSteps(countedSteps: Step[]): StopResult {
   return { detector: createStopDetector(countedSteps[countedSteps.length - 1].fix), countedSteps };
 }
 
-/** Extends the first step back to the stop position, so that creeping forward loses no distance. */
+/** The first step will be drawn from the stop position, so it needs the time for that whole line. */
 function countDeparture(anchorFix: Fix, steps: Step[], speedMps: number): StopResult {
   const [first, ...laterSteps] = steps;
-  const distanceM = getDistanceM(anchorFix, first.fix);
-  const creepM = distanceM - first.distanceM;
+  const creepM = getDistanceM(anchorFix, first.fix) - first.distanceM;
   const creepS = creepM > getDriftRadiusM(first.fix.accuracyM) ? creepM / speedMps : 0;
   // A gap from a standstill is covered at half the final speed, on average.
   const stepS = first.isGap
     ? Math.min(first.durationS, first.distanceM / (speedMps / 2))
     : first.durationS;
-  return countSteps([{ ...first, distanceM, durationS: creepS + stepS }, ...laterSteps]);
+  return countSteps([{ ...first, durationS: creepS + stepS }, ...laterSteps]);
 }
 
 function getStepsAfterLast(steps: Step[], predicate: (step: Step) => boolean): Step[] {
   return steps.slice(steps.findLastIndex(predicate) + 1);
 }
 
+/** Without GPS speed, movement around the stop position is still drift. */
+function isDeparting({ anchorFix }: StopDetector, { motion, fix }: Step): boolean {
+  return motion === 'moving' && (Boolean(fix.speedMps) || exceedsDrift(anchorFix, fix));
+}
+
 function awaitDeparture(detector: StopDetector, steps: Step[], step: Step): StopResult {
-  const [firstMovingStep] = getStepsAfterLast(steps, ({ motion }) => motion !== 'moving');
+  const [firstMovingStep] = getStepsAfterLast(steps, (pending) => !isDeparting(detector, pending));
   const movingTimeS = firstMovingStep ? getIntervalS(firstMovingStep.fix, step.fix) : 0;
-  const maxAgeS = Math.max(movingTimeS, DRIFT_WINDOW_S);
+  const maxAgeS = Math.max(movingTimeS, getDriftWindowS(step.fix));
   const pendingSteps = getStepsAfterLast(
     steps,
     ({ motion, fix }) => motion === 'stationary' || getIntervalS(fix, step.fix) > maxAgeS,
@@ -71,7 +75,9 @@ function awaitDeparture(detector: StopDetector, steps: Step[], step: Step): Stop
 export function detectStops(detector: StopDetector, step: Step): StopResult {
   const steps = [...detector.pendingSteps, step];
   if (detector.isStopped) return awaitDeparture(detector, steps, step);
-  if (step.motion === 'moving') return countSteps(steps);
+  const isHalted = detector.pendingSteps.length > 0;
+  const isMoving = isHalted ? isDeparting(detector, step) : step.motion === 'moving';
+  if (isMoving) return countSteps(steps);
   if (getIntervalS(detector.anchorFix, step.fix) >= STOP_DELAY_S) {
     return awaitDeparture(detector, steps, step);
   }

@@ -1,11 +1,22 @@
 import type { Fix } from '@/lib/models';
-import { exceedsDrift, getImpliedSpeedMps, getIntervalS, isGap } from './fixGeometry';
+import {
+  exceedsDrift,
+  getDriftRadiusM,
+  getImpliedSpeedMps,
+  getIntervalS,
+  isGap,
+} from './fixGeometry';
 
 /** Without GPS speed, the speed is the displacement over this period. */
 const SPEED_WINDOW_S = 3;
 
-/** Drift is told from movement by the displacement over this period. */
-export const DRIFT_WINDOW_S = 10;
+/** The slowest movement that positions alone tell from drift. */
+const MIN_DETECTED_SPEED_MPS = 1;
+
+/** Returns the period whose displacement tells drift from movement: 10 s at 5 m of accuracy. */
+export function getDriftWindowS(fix: Fix): number {
+  return getDriftRadiusM(fix.accuracyM) / MIN_DETECTED_SPEED_MPS;
+}
 
 /** Returns the index of the newest fix that is `ageS` older than the last, or else 0. */
 function findWindowStart(fixes: readonly Fix[], ageS: number): number {
@@ -20,7 +31,14 @@ export function appendRecentFix(recentFixes: readonly Fix[], fix: Fix): Fix[] {
   const [secondLast, last] = recentFixes.slice(-2);
   const bordersGap = last && (isGap(secondLast, last) || isGap(last, fix));
   const fixes = bordersGap ? [last, fix] : [...recentFixes, fix];
-  return fixes.slice(findWindowStart(fixes, DRIFT_WINDOW_S));
+  return fixes.slice(findWindowStart(fixes, getDriftWindowS(fix)));
+}
+
+/** A receiver that misses an update repeats its position, which then dates from the fix before. */
+function findSpeedWindowStart(fixes: readonly Fix[]): Fix {
+  const index = findWindowStart(fixes, SPEED_WINDOW_S);
+  const [previousFix, fix] = [fixes[Math.max(0, index - 1)], fixes[index]];
+  return previousFix.lat === fix.lat && previousFix.lon === fix.lon ? previousFix : fix;
 }
 
 function getTrailingZeroSpeedFixes(fixes: readonly Fix[]): readonly Fix[] {
@@ -37,5 +55,5 @@ export function estimateSpeedMps(recentFixes: readonly Fix[]): number {
 
   const fixes = fix.speedMps === 0 ? getTrailingZeroSpeedFixes(recentFixes) : recentFixes;
   if (!exceedsDrift(fixes[0], fix)) return 0;
-  return getImpliedSpeedMps(fixes[findWindowStart(fixes, SPEED_WINDOW_S)], fix);
+  return getImpliedSpeedMps(findSpeedWindowStart(fixes), fix);
 }

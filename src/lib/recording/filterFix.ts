@@ -9,6 +9,9 @@ const MAX_SPEED_MPS = 100;
 const MAX_SPEED_GAIN_MPS = 15;
 const MAX_ACCELERATION_MPS2 = 5;
 
+/** Fixes are requested once a second. One in between is a repeat, or a second provider's zigzag. */
+const MIN_FIX_INTERVAL_S = 0.5;
+
 /** Fixes held from a jump on, which is also the longest run of outliers that is removed. */
 const HELD_FIX_COUNT = 2;
 
@@ -95,10 +98,9 @@ function resolveJump(filter: FixFilter, lastFix: Fix, fix: Fix): FilterResult {
 /** Drops unusable, repeated and outlying fixes. A fix after a jump is released two fixes later. */
 export function filterFix(filter: FixFilter, reportedFix: Fix): FilterResult {
   const { lastFix, lastStepSpeedMps, heldFixes } = filter;
-  const newestTimestampMs = (heldFixes.at(-1) ?? lastFix)?.timestampMs ?? -Infinity;
-  if (!isUsable(reportedFix) || reportedFix.timestampMs <= newestTimestampMs) {
-    return holdFixes(filter, heldFixes);
-  }
+  const newestFix = heldFixes.at(-1) ?? lastFix;
+  const isTooEarly = newestFix && getIntervalS(newestFix, reportedFix) < MIN_FIX_INTERVAL_S;
+  if (isTooEarly || !isUsable(reportedFix)) return holdFixes(filter, heldFixes);
 
   const fix = clearInvalidSpeed(reportedFix);
   if (lastFix === null) return acceptFixes(null, [fix]);

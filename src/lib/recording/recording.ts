@@ -19,6 +19,10 @@ export interface Recording {
   activeSinceMs: number;
   /** The latest time that any event has carried. */
   clockMs: number;
+  /** The app was not running from `clockMs` on, and nothing has happened since. */
+  isInDowntime: boolean;
+  /** Time in which the app was not running. It is no part of the total time. */
+  downtimeMs: number;
   /** Auto-pause is off, so moving time follows the clock instead of the steps. */
   countsStops: boolean;
   filter: FixFilter;
@@ -34,6 +38,8 @@ export function startRecording(startedAtMs: number, options: RecordingOptions): 
     startedAtMs,
     activeSinceMs: startedAtMs,
     clockMs: startedAtMs,
+    isInDowntime: false,
+    downtimeMs: 0,
     countsStops: !options.autoPause,
     filter: EMPTY_FIX_FILTER,
     speedometer: EMPTY_SPEEDOMETER,
@@ -52,14 +58,15 @@ export function getRideState({ phase, stopDetector, countsStops }: Recording): R
  * The average never exceeds the maximum. Where it would, as after a fast gap, a finished ride raises
  * its maximum; a running ride caps its average, because the first seconds give no reliable one.
  */
-export function getTotals({ phase, track, startedAtMs, clockMs }: Recording): RideTotals {
+export function getTotals(recording: Recording): RideTotals {
+  const { phase, track, startedAtMs, clockMs, downtimeMs } = recording;
   const movingTimeS = track.movingTimeMs / MS_PER_SECOND;
   const meanSpeedMps = movingTimeS > 0 ? track.distanceM / movingTimeS : 0;
   const maxSpeedMps = Math.max(track.maxSpeedMps, phase === 'finished' ? meanSpeedMps : 0);
   return {
     distanceM: track.distanceM,
     movingTimeS,
-    totalTimeS: (clockMs - startedAtMs) / MS_PER_SECOND,
+    totalTimeS: Math.max(movingTimeS, (clockMs - startedAtMs - downtimeMs) / MS_PER_SECOND),
     maxSpeedMps,
     avgSpeedMps: Math.min(meanSpeedMps, maxSpeedMps),
   };

@@ -1,14 +1,18 @@
 import type { Fix, TrackPoint } from '@/lib/models';
+import { MS_PER_SECOND } from '@/lib/time';
 import { createStopDetector, detectStops, flushStopDetector, type StopResult } from './detectStops';
 import { filterFix, flushFilter, type FilterResult } from './filterFix';
 import { EMPTY_SPEEDOMETER, measureStep } from './measureStep';
 import type { Recording, RecordingOptions } from './recording';
 import { addMovingTime, appendSteps } from './track';
 
+/** Android may restart the location task's runtime between deliveries; that is no downtime. */
+const MIN_DOWNTIME_MS = 60_000;
+
 export type RecordingEvent =
   | { type: 'fixes'; fixes: readonly Fix[] }
-  /** `tick`: time passed without fixes. `continue`: the app was not running until now. */
-  | { type: 'tick' | 'pause' | 'resume' | 'continue' | 'stop'; timestampMs: number };
+  /** `tick`: time passed without fixes. `restore`: the app has restarted. */
+  | { type: 'tick' | 'pause' | 'resume' | 'restore' | 'stop'; timestampMs: number };
 
 export interface RecordingResult {
   recording: Recording;
@@ -21,7 +25,13 @@ interface Draft extends RecordingResult {
   options: RecordingOptions;
 }
 
-function advanceClock({ recording }: Draft, timestampMs: number): void {
+/** `movingTimeS` is the part of the advance that the rider evidently spent moving. */
+function advanceClock({ recording }: Draft, timestampMs: number, movingTimeS = 0): void {
+  if (recording.isInDowntime) {
+    const elapsedMs = timestampMs - recording.clockMs;
+    recording.downtimeMs += Math.max(0, elapsedMs - Math.round(movingTimeS * MS_PER_SECOND));
+    recording.isInDowntime = false;
+  }
   recording.clockMs = Math.max(recording.clockMs, timestampMs);
   if (recording.phase === 'active' && recording.countsStops) {
     recording.track = addMovingTime(recording.track, Infinity, timestampMs);
@@ -42,14 +52,14 @@ function closeSegment(draft: Draft): void {
   const { stopDetector } = recording;
   if (stopDetector) applyStopResult(draft, stopDetector.anchorFix, flushStopDetector(stopDetector));
   recording.stopDetector = null;
-  recording.track = { ...recording.track, isSegmentOpen: false };
+  recording.track = { ...recording.track, isSegmentOpen: false, endFix: null };
 }
 
 function applyAcceptedFix(draft: Draft, fix: Fix): void {
   const { recording, options } = draft;
   const { speedometer, step } = measureStep(recording.speedometer, fix, options.autoPauseSpeedMps);
   recording.speedometer = speedometer;
-  advanceClock(draft, fix.timestampMs);
+  advanceClock(draft, fix.timestampMs, step.durationS);
   if (recording.phase !== 'active') return;
 
   const { stopDetector } = recording;
@@ -93,13 +103,20 @@ function resumeActivePhase(draft: Draft, timestampMs: number): void {
   recording.track = addMovingTime(recording.track, 0, timestampMs);
 }
 
+function beginDowntime({ recording }: Draft): void {
+  recording.isInDowntime = true;
+  // Until the next fix, so that the downtime is measured as a gap even with auto-pause off.
+  recording.countsStops = false;
+}
+
 function applyEvent(draft: Draft, event: RecordingEvent): void {
   const { recording } = draft;
   switch (event.type) {
     case 'fixes':
       return applyFixes(draft, event.fixes);
     case 'tick':
-      return advanceClock(draft, event.timestampMs);
+      if (!recording.isInDowntime) advanceClock(draft, event.timestampMs);
+      return;
     case 'pause':
       return endActivePhase(draft, 'paused', event.timestampMs);
     case 'stop':
@@ -107,10 +124,9 @@ function applyEvent(draft: Draft, event: RecordingEvent): void {
     case 'resume':
       if (recording.phase === 'paused') resumeActivePhase(draft, event.timestampMs);
       return;
-    case 'continue':
-      // Until the next fix, so that the downtime is measured as a gap even with auto-pause off.
-      recording.countsStops = false;
-      return advanceClock(draft, event.timestampMs);
+    case 'restore':
+      if (event.timestampMs - recording.clockMs > MIN_DOWNTIME_MS) beginDowntime(draft);
+      return;
   }
 }
 

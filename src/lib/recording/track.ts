@@ -1,13 +1,20 @@
+import { getDistanceM } from '@/lib/geo/distance';
 import type { Fix, TrackPoint } from '@/lib/models';
 import { MS_PER_SECOND } from '@/lib/time';
 import type { Step } from './measureStep';
 
+/** A fix closer to the last point than this share of its accuracy would add mostly zigzag. */
+const MIN_SPACING_PER_ACCURACY = 0.25;
+
 /** The sums over a ride's points. The points themselves are in the database. */
 export interface Track {
   pointCount: number;
-  segmentCount: number;
+  /** The segment of the last point; -1 before the first. */
+  segment: number;
   /** False until the next counted step opens a segment. */
   isSegmentOpen: boolean;
+  /** The last point, if the line continues from it, as it does after an auto-pause. */
+  endFix: Fix | null;
   distanceM: number;
   maxSpeedMps: number;
   movingTimeMs: number;
@@ -18,8 +25,9 @@ export interface Track {
 export function createTrack(startedAtMs: number): Track {
   return {
     pointCount: 0,
-    segmentCount: 0,
+    segment: -1,
     isSegmentOpen: false,
+    endFix: null,
     distanceM: 0,
     maxSpeedMps: 0,
     movingTimeMs: 0,
@@ -44,14 +52,14 @@ function toTrackPoint(fix: Fix, seq: number, segment: number): TrackPoint {
   return { seq, segment, timestampMs, lat, lon, accuracyM, speedMps, altitudeM };
 }
 
-/** Returns `anchorFix` as of the moment at which `step` left it. */
-function getDepartureFix(anchorFix: Fix, step: Step): Fix {
+/** Returns the first fix of a segment: `position` at the moment at which `step` left it. */
+function getDepartureFix(position: Fix, step: Step): Fix {
   const durationMs = Math.round(Math.max(1, step.durationS) * MS_PER_SECOND);
-  const timestampMs = step.fix.timestampMs - durationMs;
-  return timestampMs > anchorFix.timestampMs ? { ...anchorFix, timestampMs } : anchorFix;
+  const timestampMs = Math.max(position.timestampMs, step.fix.timestampMs - durationMs);
+  return { ...position, timestampMs };
 }
 
-/** Adds `steps`, which start at `anchorFix`, and returns the points to store for them. */
+/** Adds `steps` and returns the points to store for them. A new line starts at `anchorFix`. */
 export function appendSteps(
   track: Track,
   anchorFix: Fix,
@@ -59,23 +67,33 @@ export function appendSteps(
 ): { track: Track; points: TrackPoint[] } {
   if (steps.length === 0) return { track, points: [] };
 
-  const fixes = steps.map((step) => step.fix);
-  if (!track.isSegmentOpen) fixes.unshift(getDepartureFix(anchorFix, steps[0]));
-  const segmentCount = track.segmentCount + (track.isSegmentOpen ? 0 : 1);
-  const pointCount = track.pointCount + fixes.length;
-
-  let nextTrack = { ...track, pointCount, segmentCount, isSegmentOpen: true };
-  for (const step of steps) {
-    nextTrack = {
-      ...addMovingTime(nextTrack, step.durationS, step.fix.timestampMs),
-      distanceM: nextTrack.distanceM + step.distanceM,
-      maxSpeedMps: Math.max(nextTrack.maxSpeedMps, step.smoothedSpeedMps),
-    };
+  let { distanceM, maxSpeedMps } = track;
+  let timedTrack = track;
+  let endFix = track.endFix ?? anchorFix;
+  const fixes = track.isSegmentOpen ? [] : [getDepartureFix(endFix, steps[0])];
+  for (const { fix, durationS, smoothedSpeedMps } of steps) {
+    timedTrack = addMovingTime(timedTrack, durationS, fix.timestampMs);
+    maxSpeedMps = Math.max(maxSpeedMps, smoothedSpeedMps);
+    const spacingM = getDistanceM(endFix, fix);
+    if (spacingM >= MIN_SPACING_PER_ACCURACY * fix.accuracyM) {
+      distanceM += spacingM;
+      endFix = fix;
+      fixes.push(fix);
+    }
   }
+
+  const segment = track.isSegmentOpen ? track.segment : track.segment + 1;
+  const pointCount = track.pointCount + fixes.length;
   return {
-    track: nextTrack,
-    points: fixes.map((fix, index) =>
-      toTrackPoint(fix, track.pointCount + index, segmentCount - 1),
-    ),
+    track: {
+      ...timedTrack,
+      distanceM,
+      maxSpeedMps,
+      endFix,
+      segment,
+      pointCount,
+      isSegmentOpen: true,
+    },
+    points: fixes.map((fix, index) => toTrackPoint(fix, track.pointCount + index, segment)),
   };
 }

@@ -24,6 +24,7 @@ export interface RecorderCore {
   store: StoreApi<RecorderState>;
   /** Returns null unless a ride is being recorded or is paused. */
   getActiveRecording(): Recording | null;
+  /** Takes over a ride that is in the database. */
   openRide(rideId: string, recording: Recording): void;
   closeRide(): void;
   /** Applies, commits and publishes `event`. A failed write sets `hasWriteFailure`. */
@@ -91,6 +92,7 @@ export function createRecorderCore(
     openRide(rideId, recording) {
       session = createRideSession(database, rideId, recording);
       fixReceivedAtMs = null;
+      applyEvent({ type: 'restore', timestampMs: adapters.getNowMs() });
       scheduleTick(TICK_INTERVAL_MS);
     },
     closeRide() {

@@ -43,26 +43,24 @@ export function createRideRecorder(dependencies: RecorderDependencies): RideReco
     isRestored = true;
   }
 
-  function runCommand(command: () => Promise<void>): Promise<void> {
-    return enqueue(async () => {
-      await restoreOnce();
-      await command();
-    });
-  }
-
   async function recordQueuedFixes(): Promise<void> {
+    await restoreOnce();
+    if (queuedFixes.length === 0) return;
     const fixes = queuedFixes;
     queuedFixes = [];
-    if (core.getActiveRecording() === null) await stopUpdates();
-    else if (fixes.length > 0) await core.dispatch({ type: 'fixes', fixes });
+    if (core.getActiveRecording()) await core.dispatch({ type: 'fixes', fixes });
+    else await stopUpdates();
   }
 
   function handleFixes(fixes: Fix[]): Promise<void> {
-    return enqueue(async () => {
+    return enqueue(() => {
       for (const fix of fixes) queuedFixes.push(fix);
-      await restoreOnce();
-      await recordQueuedFixes();
+      return recordQueuedFixes();
     }).catch(() => store.setState({ hasWriteFailure: true }));
+  }
+
+  function runCommand(command: () => Promise<void>): Promise<void> {
+    return enqueue(() => recordQueuedFixes().then(command));
   }
 
   async function start(vehicleId: string, routeId: string | null): Promise<void> {
@@ -77,9 +75,8 @@ export function createRideRecorder(dependencies: RecorderDependencies): RideReco
 
   async function continueRide(): Promise<void> {
     if (!store.getState().isInterrupted) return;
-    const type = store.getState().rideState === 'paused' ? 'resume' : 'continue';
-    const event = { type, timestampMs: adapters.getNowMs() } as const;
-    await core.dispatch(event, { isInterrupted: false, updateMode: await startUpdates() });
+    const changes = { isInterrupted: false, updateMode: await startUpdates() };
+    await core.dispatch({ type: 'resume', timestampMs: adapters.getNowMs() }, changes);
   }
 
   async function restartUpdates(): Promise<void> {
@@ -117,7 +114,7 @@ export function createRideRecorder(dependencies: RecorderDependencies): RideReco
   return {
     store,
     handleFixes,
-    restore: () => enqueue(restoreOnce),
+    restore: () => enqueue(recordQueuedFixes),
     start: (vehicleId, routeId) => runCommand(() => start(vehicleId, routeId ?? null)),
     pause: () => runCommand(() => dispatchCommand('pause')),
     resume: () => runCommand(() => dispatchCommand('resume')),

@@ -32,7 +32,7 @@ export interface RideRecorder {
   start(vehicleId: string, routeId?: string): Promise<void>;
   pause(): Promise<void>;
   resume(): Promise<void>;
-  /** Continues an interrupted ride. */
+  /** Continues an interrupted ride, and resumes it if it was paused. */
   continueRide(): Promise<void>;
   /** Starts location updates again for an active ride, such as after access was restored. */
   restartUpdates(): Promise<void>;

@@ -1,6 +1,7 @@
+import { checkRoutes } from './corpus/checkRoutes';
 import { checkTraces } from './corpus/checkTraces';
 
-const CHECK_GROUPS = [checkTraces];
+const CHECK_GROUPS = [checkTraces, checkRoutes];
 
 /** Prints every check of a corpus and their count, and sets the exit status. */
 async function printChecks(corpusDirectory: string): Promise<void> {

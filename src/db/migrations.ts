@@ -19,6 +19,7 @@ const INITIAL_SCHEMA = `
     lengthM REAL NOT NULL,
     importedAt TEXT NOT NULL,
     turnCount INTEGER NOT NULL,
+    isSparse INTEGER NOT NULL DEFAULT 0,
     thumbnail TEXT NOT NULL,
     -- Last, so that SQLite reads the other columns without its overflow pages.
     points TEXT NOT NULL

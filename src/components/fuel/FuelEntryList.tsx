@@ -5,6 +5,7 @@ import { spacing } from '@/constants/theme';
 import { useFuelSummary } from '@/hooks/useFuelSummary';
 import type { FuelEntry, VehicleWithTotals } from '@/lib/models';
 import { FuelEntryRow } from './FuelEntryRow';
+import { FuelLogActions } from './FuelLogActions';
 import { FuelSummaryCard } from './FuelSummaryCard';
 
 interface FuelEntryListProps {
@@ -34,6 +35,7 @@ export function FuelEntryList({ vehicle, entries }: FuelEntryListProps): ReactEl
       ListHeaderComponent={
         <View style={styles.header}>
           <FuelSummaryCard vehicle={vehicle} entries={entries} summary={summary} />
+          <FuelLogActions vehicle={vehicle} entries={entries} />
         </View>
       }
       renderItem={({ item, index }) => (

@@ -5,11 +5,13 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { QueryContent } from '@/components/common/QueryContent';
 import { ScreenFooter } from '@/components/common/Screen';
 import { useFuelEntries } from '@/hooks/useFuelEntries';
+import { useImportPicker } from '@/hooks/useImportPicker';
 import type { VehicleWithTotals } from '@/lib/models';
 import { FuelEntryList } from './FuelEntryList';
 
 /** Fills a `Screen` under its header: it brings its own scrolling list and footer. */
 export function FuelLogTab({ vehicle }: { vehicle: VehicleWithTotals }): ReactElement {
+  const pickFiles = useImportPicker();
   return (
     <>
       <QueryContent query={useFuelEntries(vehicle.id)} skeletonHeights={[250, 290]}>
@@ -21,7 +23,14 @@ export function FuelLogTab({ vehicle }: { vehicle: VehicleWithTotals }): ReactEl
               icon="gas-station-outline"
               title="No fill-ups logged"
               message="Log two full tanks to see your consumption, costs and range."
-            />
+            >
+              <Button
+                label="Import from Fuelio or Fuelly"
+                icon="tray-arrow-down"
+                variant="text"
+                onPress={pickFiles}
+              />
+            </EmptyState>
           )
         }
       </QueryContent>

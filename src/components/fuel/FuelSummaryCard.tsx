@@ -30,8 +30,7 @@ export function FuelSummaryCard({ vehicle, entries, summary }: FuelSummaryCardPr
       <Card>
         <Figure label="Average" size="large" value={UNKNOWN_FIGURE} />
         <AppText variant="secondary">
-          Consumption is measured from one full tank to the next. It appears with your next full
-          tanks.
+          Consumption appears once you have logged two full tanks in a row.
         </AppText>
       </Card>
     );

@@ -1,3 +1,4 @@
+import { createContentId } from '@/lib/contentId';
 import type { FillUp } from '@/lib/fuel/fillUp';
 import type { FuelEntry } from '@/lib/models';
 
@@ -12,7 +13,7 @@ export function getFillUpKey({ date, odometerM, volumeL }: FillUp): string {
 
 /** The id outlives edits to the entry, so a second import still recognises its row. */
 export function getImportedEntryId(vehicleId: string, fillUp: FillUp): string {
-  return `${vehicleId}_${getFillUpKey(fillUp)}`;
+  return createContentId(`${vehicleId}_${getFillUpKey(fillUp)}`);
 }
 
 /** Returns a predicate for the fill-ups that `entries`, all of one vehicle, already hold. */

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { Divider, ListCard } from '@/components/common/Card';
+import { FormContent } from '@/components/common/FormContent';
+import { DateField, SwitchField, TextField } from '@/components/common/FormFields';
+import { Fill, Row } from '@/components/common/Row';
+import { insertFuelEntry, updateFuelEntry } from '@/db/fuelEntryRepository';
+import { useFillUpForm } from '@/hooks/useFillUpForm';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useFormScreen } from '@/hooks/useFormScreen';
+import type { FillUpFormData } from '@/hooks/useFuelEntries';
+import { useServices } from '@/hooks/useServices';
+import { useSetOdometer } from '@/hooks/useVehicles';
+import { joinMeasurement } from '@/lib/format/numberFormatter';
+import { DeleteFillUpButton } from './DeleteFillUpButton';
+
+export function FillUpForm(formData: FillUpFormData): ReactElement {
+  const { vehicle, editedEntry } = formData;
+  const { units, currencySymbol, formatOdometer } = useFormatter();
+  const { createId } = useServices().adapters;
+  const { form, readingAboveTotalM } = useFillUpForm(formData);
+  const { control } = form;
+  const setOdometer = useSetOdometer(vehicle.id);
+  const formScreen = useFormScreen(
+    form,
+    (sql, fillUp) =>
+      editedEntry
+        ? updateFuelEntry(sql, editedEntry.id, fillUp)
+        : insertFuelEntry(sql, { ...fillUp, id: createId(), vehicleId: vehicle.id }),
+    'Fill-up saved',
+  );
+
+  return (
+    <FormContent {...formScreen}>
+      <DateField control={control} name="date" label="Date" />
+      <Row style={styles.amounts}>
+        <Fill>
+          <TextField
+            control={control}
+            name="volumeL"
+            label="Volume"
+            suffix={units.volume.symbol}
+            inputMode="decimal"
+          />
+        </Fill>
+        <Fill>
+          <TextField
+            control={control}
+            name="cost"
+            label="Cost"
+            placeholder="Optional"
+            suffix={currencySymbol}
+            inputMode="decimal"
+          />
+        </Fill>
+      </Row>
+      <TextField
+        control={control}
+        name="odometerM"
+        label="Odometer"
+        hint={`As shown on ${vehicle.name}`}
+        suffix={units.distance.symbol}
+        inputMode="decimal"
+      />
+      {readingAboveTotalM !== null && (
+        <Button
+          label={`Update odometer to ${joinMeasurement(formatOdometer(readingAboveTotalM))}`}
+          variant="tonal"
+          isBusy={setOdometer.isPending}
+          onPress={() => setOdometer.run(readingAboveTotalM)}
+        />
+      )}
+      <ListCard>
+        <SwitchField
+          control={control}
+          name="fullTank"
+          label="Full tank"
+          hint="Filled to the brim"
+        />
+        <Divider />
+        <SwitchField
+          control={control}
+          name="hasMissedPreviousEntry"
+          label="Missed a fill-up before this"
+          hint="Keeps this tank out of your figures"
+        />
+      </ListCard>
+      <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
+      {editedEntry && (
+        <DeleteFillUpButton entry={editedEntry} onDeleted={formScreen.leaveGuard.leave} />
+      )}
+    </FormContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  amounts: { alignItems: 'flex-start' },
+});

@@ -8,8 +8,14 @@ import { UnsupportedFileError } from '@/lib/unsupportedFileError';
 const FAILURE_MESSAGE =
   'The file could not be read or saved. Check your free storage and choose it again.';
 
+interface ImportErrorProps {
+  error: unknown;
+  /** Defaults to the picker of "Import data". */
+  onChooseFile?(): void;
+}
+
 /** The content and footer of "Import data" after a failure, which has changed nothing. */
-export function ImportError({ error }: { error: unknown }): ReactElement {
+export function ImportError({ error, onChooseFile }: ImportErrorProps): ReactElement {
   const pickFiles = useImportPicker();
   const isUnsupported = error instanceof UnsupportedFileError;
   return (
@@ -21,7 +27,7 @@ export function ImportError({ error }: { error: unknown }): ReactElement {
         message={isUnsupported ? error.message : FAILURE_MESSAGE}
       />
       <ScreenFooter>
-        <Button label="Choose another file" size="large" onPress={pickFiles} />
+        <Button label="Choose another file" size="large" onPress={onChooseFile ?? pickFiles} />
       </ScreenFooter>
     </>
   );

@@ -10,8 +10,11 @@ export interface Turn {
   distanceFromStartM: number;
 }
 
-/** Bearings are taken to the positions this far before and after a point. */
+/** Bearings are taken over this distance before and after a point. */
 const BEARING_SPAN_M = 20;
+
+/** Maps round their corners, so the bearings leave out this distance next to the point. */
+const CORNER_RADIUS_M = 5;
 
 /** Candidates this close along the line belong to one corner. */
 const MERGE_DISTANCE_M = 25;
@@ -37,14 +40,13 @@ type Group = Candidate[];
 
 function findCandidates(line: MeasuredLine): Candidate[] {
   const candidates: Candidate[] = [];
-  line.points.forEach((point, routeIndex) => {
-    const distanceM = line.distancesM[routeIndex];
+  line.distancesM.forEach((distanceM, routeIndex) => {
     if (distanceM < BEARING_SPAN_M || distanceM > line.lengthM - BEARING_SPAN_M) return;
 
     const entry = getPositionAt(line, distanceM - BEARING_SPAN_M);
     const exit = getPositionAt(line, distanceM + BEARING_SPAN_M);
-    const entryBearingDeg = getBearingDeg(entry, point);
-    const exitBearingDeg = getBearingDeg(point, exit);
+    const entryBearingDeg = getBearingDeg(entry, getPositionAt(line, distanceM - CORNER_RADIUS_M));
+    const exitBearingDeg = getBearingDeg(getPositionAt(line, distanceM + CORNER_RADIUS_M), exit);
     const angleDeg = wrapDegrees(exitBearingDeg - entryBearingDeg);
     if (Math.abs(angleDeg) <= MIN_TURN_ANGLE_DEG) return;
 

@@ -13,3 +13,14 @@ export async function readGpxFile(files: FileAdapter, file: FileReference): Prom
   await yieldToEventLoop();
   return readGpx(text, file.name);
 }
+
+/** Returns a `readGpxFile` that caches its last result, so a single file is parsed only once. */
+export function createGpxFileReader(
+  files: FileAdapter,
+): (file: FileReference) => Promise<GpxTrack[]> {
+  let cache: { file: FileReference; tracks: GpxTrack[] } | undefined;
+  return async (file) => {
+    if (cache?.file !== file) cache = { file, tracks: await readGpxFile(files, file) };
+    return cache.tracks;
+  };
+}

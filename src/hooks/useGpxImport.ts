@@ -62,16 +62,17 @@ export function useGpxImport(
     setState({ step: 'done', selection });
   }
 
-  async function read(): Promise<void> {
-    const preview = await previewGpxFiles(createContext('reading'), files, {
-      includesRides: !isRoutesOnly,
-    });
+  async function handlePreview(preview: GpxPreview): Promise<void> {
     const selection = isRoutesOnly ? getSoleRouteSelection(preview) : null;
     if (selection) await save(selection);
     else setState({ step: 'choosing', preview });
   }
 
-  const startReading = useEffectEvent(() => void read().catch(showFailure));
+  const startReading = useEffectEvent(() => {
+    previewGpxFiles(createContext('reading'), files, { includesRides: !isRoutesOnly })
+      .then(handlePreview)
+      .catch(showFailure);
+  });
   useEffect(() => {
     isCancelledRef.current = false;
     startReading();

@@ -62,7 +62,12 @@ export async function previewGpxFiles(
   for (const [fileIndex, file] of files.entries()) {
     try {
       (await readTracks(file)).forEach((track, trackIndex) => {
-        tracks.push({ key: `${fileIndex}:${trackIndex}`, file, trackIndex, ...previewTrack(track) });
+        tracks.push({
+          key: `${fileIndex}:${trackIndex}`,
+          file,
+          trackIndex,
+          ...previewTrack(track),
+        });
       });
     } catch (error) {
       if (!(error instanceof UnsupportedFileError)) throw error;

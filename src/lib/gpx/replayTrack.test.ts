@@ -1,5 +1,12 @@
 import { movePosition } from '@/lib/geo/distance';
-import { buildGpx, buildLine, buildRideGpx, buildSegmentXml, buildTrackXml, ORIGIN } from '@test/builders/gpx';
+import {
+  buildGpx,
+  buildLine,
+  buildRideGpx,
+  buildSegmentXml,
+  buildTrackXml,
+  ORIGIN,
+} from '@test/builders/gpx';
 import { readGpx } from './readGpx';
 import { replayTrack } from './replayTrack';
 
@@ -24,10 +31,13 @@ describe('replayTrack', () => {
 
   describe('with two segments', () => {
     const first = buildSegmentXml(buildLine([[0, 100]]), { startedAt: STARTED_AT, intervalS: 5 });
-    const second = buildSegmentXml(buildLine([[0, 100]], { origin: movePosition(ORIGIN, 0, 900) }), {
-      startedAt: '2024-05-01T10:02:00Z',
-      intervalS: 5,
-    });
+    const second = buildSegmentXml(
+      buildLine([[0, 100]], { origin: movePosition(ORIGIN, 0, 900) }),
+      {
+        startedAt: '2024-05-01T10:02:00Z',
+        intervalS: 5,
+      },
+    );
 
     it.each([
       ['in order', first + second],

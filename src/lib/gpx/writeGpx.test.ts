@@ -65,9 +65,12 @@ describe('writeGpx', () => {
     expect(readGpx(text, '')[0].segments.map((points) => points.length)).toEqual([2, 1]);
   });
 
-  it.each(['<&" Café 🏍', '</name><trk>]]>', '&amp; &#60;'])('keeps the title %j as text', (title) => {
-    expect(readGpx(writeGpx(buildRide({ title }), POINTS), '')[0].name).toBe(title);
-  });
+  it.each(['<&" Café 🏍', '</name><trk>]]>', '&amp; &#60;'])(
+    'keeps the title %j as text',
+    (title) => {
+      expect(readGpx(writeGpx(buildRide({ title }), POINTS), '')[0].name).toBe(title);
+    },
+  );
 
   it('drops characters that XML cannot hold', () => {
     expect(writeGpx(buildRide({ title: 'a\u0000\u001b\ud83cb' }), POINTS)).toContain('>ab<');
@@ -86,7 +89,10 @@ describe('writeGpx', () => {
     fc.assert(
       fc.property(fc.array(phase), fc.boolean(), (phases, hasGpsSpeed) => {
         const firstPhase = { speedMps: 10, durationS: 30, bearingDeg: 0 };
-        const { points, totals } = replayFixes(buildFixes([firstPhase, ...phases], hasGpsSpeed), OPTIONS);
+        const { points, totals } = replayFixes(
+          buildFixes([firstPhase, ...phases], hasGpsSpeed),
+          OPTIONS,
+        );
         const [track] = readGpx(writeGpx(buildRide(), points), '');
         const ride = replayTrack(track, OPTIONS, STARTED_AT_MS)?.ride;
         expect(ride?.distanceM).toBeCloseTo(totals.distanceM, 0);

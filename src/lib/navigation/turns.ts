@@ -90,6 +90,15 @@ function getNetAngleDeg(group: Group): number {
   return netAngleDeg;
 }
 
+/** An opposite turn nearby reduces the net angle of a one-sided corner, but not that at its apex. */
+function getCornerAngleDeg(corner: Group, apex: Candidate): number {
+  const netAngleDeg = getNetAngleDeg(corner);
+  const isOneSided = !corner.some((candidate) => areOpposite(candidate, apex));
+  return isOneSided && Math.abs(apex.angleDeg) > Math.abs(netAngleDeg)
+    ? apex.angleDeg
+    : netAngleDeg;
+}
+
 function isFullTurn(bend: Group): boolean {
   return Math.abs(getApex(bend).angleDeg) > MIN_FULL_TURN_ANGLE_DEG;
 }
@@ -110,9 +119,10 @@ export function findTurns(line: MeasuredLine): Turn[] {
   const corners = mergeGroups(bends, (first, second) => !(isFullTurn(first) && isFullTurn(second)));
 
   return corners.flatMap((corner) => {
-    const angleDeg = getNetAngleDeg(corner);
+    const apex = getApex(corner);
+    const angleDeg = getCornerAngleDeg(corner, apex);
     if (Math.abs(angleDeg) <= MIN_TURN_ANGLE_DEG) return [];
-    const { routeIndex, distanceM } = getApex(corner);
+    const { routeIndex, distanceM } = apex;
     return { routeIndex, direction: getDirection(angleDeg), distanceFromStartM: distanceM };
   });
 }

@@ -5,7 +5,14 @@ import { insertTrackPoints, listTrackPoints } from '@/db/trackPointRepository';
 import { insertVehicle, listVehicles } from '@/db/vehicleRepository';
 import { movePosition } from '@/lib/geo/distance';
 import { writeGpx } from '@/lib/gpx/writeGpx';
-import { buildGpx, buildLine, buildRideGpx, buildRouteGpx, buildTrackXml, ORIGIN } from '@test/builders/gpx';
+import {
+  buildGpx,
+  buildLine,
+  buildRideGpx,
+  buildRouteGpx,
+  buildTrackXml,
+  ORIGIN,
+} from '@test/builders/gpx';
 import { buildRide, buildVehicle } from '@test/builders/records';
 import { createFakeAdapters } from '@test/fakes/fakeAdapters';
 import { createServices } from '../createServices';
@@ -86,7 +93,10 @@ describe('previewGpxFiles', () => {
 
   it('marks a second log of the same ride in one batch as a duplicate', async () => {
     const { previewTexts } = await setUpImport();
-    const { tracks } = await previewTexts(LATER_RIDE, buildRideGpx('Watch', '2026-06-01T10:00:20Z'));
+    const { tracks } = await previewTexts(
+      LATER_RIDE,
+      buildRideGpx('Watch', '2026-06-01T10:00:20Z'),
+    );
     expect(tracks.map(({ ride }) => ride?.isDuplicate)).toEqual([false, true]);
   });
 
@@ -94,7 +104,10 @@ describe('previewGpxFiles', () => {
     const { previewTexts } = await setUpImport();
     const points = buildLine([[0, 5000]], { origin: movePosition(ORIGIN, 90, 20_000) });
     const times = { startedAt: '2026-06-01T10:00:00Z', intervalS: 5 };
-    const { tracks } = await previewTexts(LATER_RIDE, buildGpx(buildTrackXml('Far', points, times)));
+    const { tracks } = await previewTexts(
+      LATER_RIDE,
+      buildGpx(buildTrackXml('Far', points, times)),
+    );
     expect(tracks[1].ride?.isDuplicate).toBe(false);
   });
 

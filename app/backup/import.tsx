@@ -1,0 +1,17 @@
+import { useRoute } from 'expo-router/react-navigation';
+import type { ReactElement } from 'react';
+import { BackHeader } from '@/components/common/Header';
+import { Screen } from '@/components/common/Screen';
+import { FileImport } from '@/components/import/FileImport';
+import type { ImportSource } from '@/hooks/useImportFiles';
+
+export default function ImportScreen(): ReactElement {
+  // useLocalSearchParams decodes a second time, which corrupts the escapes within a content: URI.
+  const { uri, files }: ImportSource = useRoute().params ?? {};
+  return (
+    <Screen>
+      <BackHeader title="Import data" />
+      <FileImport key={files ?? uri} source={{ uri, files }} />
+    </Screen>
+  );
+}

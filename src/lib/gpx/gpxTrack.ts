@@ -11,7 +11,12 @@ export interface GpxPoint extends LatLon {
 export interface GpxTrack {
   name: string;
   segments: GpxPoint[][];
+  /** This app wrote the file, so the points have passed the recorder's filters already. */
+  isOwnExport: boolean;
 }
+
+/** The `creator` attribute of the files that this app writes. */
+export const GPX_CREATOR = 'Waywiser';
 
 /** Seven decimals of a degree are about 1 cm. */
 export const COORDINATE_FRACTION_DIGITS = 7;

@@ -42,7 +42,7 @@ function assertCompleteGpx(text: string): void {
 
 function parseXml(text: string, onTag: (name: string) => void): XmlElement {
   const parser = new XMLParser({
-    ignoreAttributes: (name) => name !== 'lat' && name !== 'lon',
+    ignoreAttributes: (name) => name !== 'lat' && name !== 'lon' && name !== 'creator',
     attributeNamePrefix: '',
     removeNSPrefix: true,
     parseTagValue: false,

@@ -1,8 +1,10 @@
 import { UnsupportedFileError } from '@/lib/unsupportedFileError';
-import type { GpxPoint, GpxTrack } from './gpxTrack';
+import { GPX_CREATOR, type GpxPoint, type GpxTrack } from './gpxTrack';
 import { parseGpxTime } from './parseGpxTime';
 import { getChild, getChildren, getText, parseGpxXml, type XmlElement } from './parseGpxXml';
 import { normalizeRouteName } from './routeName';
+
+type Line = Pick<GpxTrack, 'name' | 'segments'>;
 
 const COORDINATES = {
   lat: { label: 'latitude', limitDeg: 90 },
@@ -46,7 +48,7 @@ function readPoint(point: XmlElement): GpxPoint {
   };
 }
 
-function readTrack(track: XmlElement): GpxTrack {
+function readTrack(track: XmlElement): Line {
   const segments = getChildren(track, 'trkseg')
     .map((segment) => getChildren(segment, 'trkpt').map(readPoint))
     .filter((points) => points.length > 0);
@@ -58,7 +60,7 @@ function getShapingPoints(routePoint: XmlElement): XmlElement[] {
   return getChildren(getChild(getChild(routePoint, 'extensions'), 'RoutePointExtension'), 'rpt');
 }
 
-function readRoute(route: XmlElement): GpxTrack {
+function readRoute(route: XmlElement): Line {
   const points = getChildren(route, 'rtept')
     .flatMap((routePoint) => [routePoint].concat(getShapingPoints(routePoint)))
     // The times of a planned route are estimates, so it never becomes a ride.
@@ -66,16 +68,16 @@ function readRoute(route: XmlElement): GpxTrack {
   return { name: getText(route, 'name'), segments: [points] };
 }
 
-function isLine({ segments }: GpxTrack): boolean {
+function hasLength({ segments }: Line): boolean {
   return segments.some((points) =>
     points.some(({ lat, lon }) => lat !== segments[0][0].lat || lon !== segments[0][0].lon),
   );
 }
 
-function readLines(root: XmlElement): GpxTrack[] {
-  const tracks = getChildren(root, 'trk').map(readTrack).filter(isLine);
+function readLines(root: XmlElement): Line[] {
+  const tracks = getChildren(root, 'trk').map(readTrack).filter(hasLength);
   if (tracks.length > 0) return tracks;
-  const routes = getChildren(root, 'rte').map(readRoute).filter(isLine);
+  const routes = getChildren(root, 'rte').map(readRoute).filter(hasLength);
   if (routes.length > 0) return routes;
   throw new UnsupportedFileError(
     root.wpt === undefined
@@ -99,5 +101,6 @@ export function readGpx(text: string, fileName: string): GpxTrack[] {
       normalizeRouteName(name) ||
       normalizeRouteName(lines.length > 1 ? `${documentName} (${index + 1})` : documentName),
     segments,
+    isOwnExport: getText(root, 'creator') === GPX_CREATOR,
   }));
 }

@@ -1,5 +1,6 @@
 import { createContentId } from '@/lib/contentId';
-import type { Fix, Ride, RideTotals, TrackPoint } from '@/lib/models';
+import { getLineLengthM } from '@/lib/geo/distance';
+import type { Fix, Ride, TrackPoint } from '@/lib/models';
 import type { RecordingOptions } from '@/lib/recording/recording';
 import { replayFixes } from '@/lib/recording/replayFixes';
 import { MS_PER_SECOND, SECONDS_PER_HOUR, toLocalIsoDateTime } from '@/lib/time';
@@ -34,11 +35,21 @@ function toFixes(points: readonly GpxPoint[], nowMs: number): Fix[] {
   return fixes.sort((first, second) => first.timestampMs - second.timestampMs);
 }
 
+type SegmentReplay = ReturnType<typeof replayFixes>;
+
+/** Keeps every point and all of the distance: filtering them a second time would shorten the ride. */
+function replayExportedFixes(fixes: readonly Fix[], options: RecordingOptions): SegmentReplay {
+  return {
+    points: fixes.map((fix, seq) => ({ ...fix, seq, segment: 0 })),
+    totals: { ...replayFixes(fixes, options).totals, distanceM: getLineLengthM(fixes) },
+  };
+}
+
 /** Replays each segment on its own, so that neither distance nor time counts between them. */
 function replaySegments(
   segments: readonly Fix[][],
-  options: RecordingOptions,
-): { points: TrackPoint[]; totals: RideTotals; endedAtMs: number } {
+  replaySegment: (fixes: Fix[]) => SegmentReplay,
+): SegmentReplay & { endedAtMs: number } {
   const startedAtMs = segments[0][0].timestampMs;
   const points: TrackPoint[] = [];
   let endedAtMs = startedAtMs;
@@ -49,7 +60,7 @@ function replaySegments(
   for (const fixes of segments) {
     const laterFixes = fixes.filter((fix) => fix.timestampMs >= endedAtMs);
     if (laterFixes.length === 0) continue;
-    const replay = replayFixes(laterFixes, options);
+    const replay = replaySegment(laterFixes);
     const firstSegment = (points.at(-1)?.segment ?? -1) + 1;
     for (const point of replay.points) {
       points.push({ ...point, seq: points.length, segment: firstSegment + point.segment });
@@ -62,6 +73,7 @@ function replaySegments(
 
   const totalTimeS = (endedAtMs - startedAtMs) / MS_PER_SECOND;
   const avgSpeedMps = movingTimeS > 0 ? distanceM / movingTimeS : 0;
+  maxSpeedMps = Math.max(maxSpeedMps, avgSpeedMps);
   const totals = { distanceM, movingTimeS, totalTimeS, maxSpeedMps, avgSpeedMps };
   return { points, totals, endedAtMs };
 }
@@ -79,7 +91,8 @@ export function replayTrack(
   const fixCount = segments.flat().length;
   if (fixCount < MIN_TIMED_FRACTION * track.segments.flat().length) return null;
 
-  const { points, totals, endedAtMs } = replaySegments(segments, options);
+  const replay = track.isOwnExport ? replayExportedFixes : replayFixes;
+  const { points, totals, endedAtMs } = replaySegments(segments, (fixes) => replay(fixes, options));
   if (totals.distanceM === 0) return null;
 
   const { timestampMs: startedAtMs, lat, lon } = segments[0][0];

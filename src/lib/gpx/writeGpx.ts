@@ -2,7 +2,7 @@ import { wrapDegrees } from '@/lib/geo/distance';
 import type { Ride, TrackPoint } from '@/lib/models';
 import { getRideTitle } from '@/lib/rides/rideTitle';
 import { splitSegments } from '@/lib/rides/splitSegments';
-import { COORDINATE_FRACTION_DIGITS } from './gpxTrack';
+import { COORDINATE_FRACTION_DIGITS, GPX_CREATOR } from './gpxTrack';
 
 const GPX_NAMESPACE = 'http://www.topografix.com/GPX/1/1';
 
@@ -44,7 +44,7 @@ function writeSegment(points: readonly TrackPoint[]): string {
 export function writeGpx(ride: Ride, points: readonly TrackPoint[]): string {
   const name = `<name>${escapeText(getRideTitle(ride))}</name>`;
   return `<?xml version="1.0" encoding="UTF-8"?>
-<gpx version="1.1" creator="Waywiser" xmlns="${GPX_NAMESPACE}" xmlns:gpxtpx="${SPEED_NAMESPACE}">
+<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="${GPX_NAMESPACE}" xmlns:gpxtpx="${SPEED_NAMESPACE}">
   <metadata>
     ${name}
     <time>${new Date(ride.startedAt).toISOString()}</time>

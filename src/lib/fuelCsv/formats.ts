@@ -73,5 +73,5 @@ export function findColumnIndex(headerCells: readonly string[], names: readonly 
 }
 
 function getHeaderKey(header: string): string {
-  return header.split('(')[0].toLowerCase().replace(/[\s_]/g, '');
+  return header.normalize('NFKC').split('(')[0].toLowerCase().replace(/[\s_]/g, '');
 }

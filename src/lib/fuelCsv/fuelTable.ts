@@ -9,7 +9,7 @@ import {
 } from './formats';
 
 /** A weekly fill-up for a lifetime is under half of this. */
-export const MAX_ROW_COUNT = 10_000;
+const MAX_ROW_COUNT = 10_000;
 
 /** Leaves room for a title, export details and Fuelio's Vehicle section above the header. */
 const HEADER_SEARCH_ROW_COUNT = 30;
@@ -118,9 +118,11 @@ function createCellReader(format: FuelCsvFormat, headerCells: string[]): (row: s
     ]),
   );
   return (row) => {
-    const getCell = (column: Column): string => row[indexes.get(column) ?? -1]?.trim() ?? '';
+    const getText = (column: Column): string => row[indexes.get(column) ?? -1]?.trim() ?? '';
+    // NFKC turns the full-width digits of East Asian keyboards into ASCII.
+    const getCell = (column: Column): string => getText(column).normalize('NFKC');
     return {
-      vehicle: getCell('vehicle'),
+      vehicle: getText('vehicle'),
       date: getCell('date'),
       odometer: getCell('odometer'),
       tripDistance: getCell('tripDistance'),
@@ -128,7 +130,7 @@ function createCellReader(format: FuelCsvFormat, headerCells: string[]): (row: s
       cost: getCell('cost'),
       fullTank: getCell('fullTank'),
       missed: getCell('missed'),
-      note: getCell('note'),
+      note: getText('note'),
       tankNumber: getCell('tankNumber'),
     };
   };

@@ -29,10 +29,13 @@ export function parseVehicleLogs(
 ): VehicleLog[] {
   const context = { ...conventions, format: table.format, today };
   const tankCapacityL = parseTankCapacityL(table, conventions);
+  // Rows that the rider appends to a single vehicle's log need not repeat its name.
+  const names = new Set(table.rows.map(({ cells }) => cells.vehicle).filter((name) => name !== ''));
+  const fallbackName = names.size === 1 ? [...names][0] : table.vehicleDetails.name;
   const logsByName = new Map<string, VehicleLog>();
 
   for (const tableRow of table.rows) {
-    const vehicleName = cleanVehicleName(tableRow.cells.vehicle || table.vehicleDetails.name);
+    const vehicleName = cleanVehicleName(tableRow.cells.vehicle || fallbackName);
     const key = normalizeVehicleName(vehicleName);
     const log = logsByName.get(key) ?? { vehicleName, tankCapacityL, rows: [], skippedRows: [] };
     logsByName.set(key, log);

@@ -1,7 +1,8 @@
+import { checkFuelLogs } from './corpus/checkFuelLogs';
 import { checkRoutes } from './corpus/checkRoutes';
 import { checkTraces } from './corpus/checkTraces';
 
-const CHECK_GROUPS = [checkTraces, checkRoutes];
+const CHECK_GROUPS = [checkTraces, checkRoutes, checkFuelLogs];
 
 /** Prints every check of a corpus and their count, and sets the exit status. */
 async function printChecks(corpusDirectory: string): Promise<void> {

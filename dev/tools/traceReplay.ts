@@ -22,7 +22,7 @@ const traceRowSchema = z.object({
   altitudeM: z.number().nullish(),
 });
 
-export function parseTrace(csvText: string): Fix[] {
+function parseTrace(csvText: string): Fix[] {
   const { data: rows } = Papa.parse(csvText, {
     header: true,
     dynamicTyping: true,

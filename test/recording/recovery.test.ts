@@ -142,6 +142,29 @@ describe.each([true, false])('after 5 h of downtime with autoPause %s', (autoPau
   });
 });
 
+test.each([true, false])(
+  'a ride that went on while the app was down keeps that line and its time, with autoPause %s',
+  async (autoPause) => {
+    const trace = buildTrace([
+      rideFor(20, 10),
+      standFor(10),
+      loseSignalFor(600, 10),
+      rideFor(9, 10),
+    ]);
+    const settings = { autoPause };
+    const { phone, recorder } = await restartMidRide({ trace, downtimeMs: 600_000, settings });
+    await recorder.continueRide();
+    await phone.deliverFixes(trace.slice(31));
+
+    await recorder.stop();
+
+    expect(await phone.readRide()).toMatchObject({
+      distanceM: expect.closeTo(6290),
+      movingTimeS: autoPause ? 629 : 639,
+    });
+  },
+);
+
 describe('while the disk is full', () => {
   async function fillDiskMidRide() {
     const { phone, recorder } = await startRide();

@@ -31,7 +31,8 @@ export function appendRecentFix(recentFixes: readonly Fix[], fix: Fix): Fix[] {
   const [secondLast, last] = recentFixes.slice(-2);
   const bordersGap = last && (isGap(secondLast, last) || isGap(last, fix));
   const fixes = bordersGap ? [last, fix] : [...recentFixes, fix];
-  return fixes.slice(findWindowStart(fixes, getDriftWindowS(fix)));
+  // The fixes are stored with each delivery, and GPS speed needs no test for drift.
+  return fixes.slice(findWindowStart(fixes, fix.speedMps ? SPEED_WINDOW_S : getDriftWindowS(fix)));
 }
 
 /** A receiver that misses an update repeats its position, which then dates from the fix before. */

@@ -47,10 +47,14 @@ function applyStopResult(draft: Draft, anchorFix: Fix, result: StopResult): void
   draft.points.push(...points);
 }
 
+function countPendingGap(draft: Draft): void {
+  const { stopDetector } = draft.recording;
+  if (stopDetector) applyStopResult(draft, stopDetector.anchorFix, flushStopDetector(stopDetector));
+}
+
 function closeSegment(draft: Draft): void {
   const { recording } = draft;
-  const { stopDetector } = recording;
-  if (stopDetector) applyStopResult(draft, stopDetector.anchorFix, flushStopDetector(stopDetector));
+  countPendingGap(draft);
   recording.stopDetector = null;
   recording.track = { ...recording.track, isSegmentOpen: false, endFix: null };
 }
@@ -66,7 +70,11 @@ function applyAcceptedFix(draft: Draft, fix: Fix): void {
   if (stopDetector) applyStopResult(draft, stopDetector.anchorFix, detectStops(stopDetector, step));
   else recording.stopDetector = createStopDetector(fix);
 
-  if (!options.autoPause) recording.track = addMovingTime(recording.track, 0, fix.timestampMs);
+  if (!options.autoPause && !recording.countsStops) {
+    // The clock takes over from this fix, so earlier time must be settled now.
+    countPendingGap(draft);
+    recording.track = addMovingTime(recording.track, 0, fix.timestampMs);
+  }
   recording.countsStops = !options.autoPause;
 }
 

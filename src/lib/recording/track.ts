@@ -47,7 +47,7 @@ export function addMovingTime(track: Track, durationS: number, untilMs: number):
 
 function toTrackPoint(fix: Fix, seq: number, segment: number): TrackPoint {
   const { lat, lon, timestampMs, speedMps, altitudeM } = fix;
-  // SQLite stores a small integral REAL in one byte instead of eight.
+  // SQLite can store a small integer in one byte; a fraction takes eight.
   const accuracyM = Math.ceil(fix.accuracyM);
   return { seq, segment, timestampMs, lat, lon, accuracyM, speedMps, altitudeM };
 }

@@ -3,7 +3,7 @@ import { compareFillUps, type FillUp } from '@/lib/fuel/fillUp';
 import type { FuelEntry } from '@/lib/models';
 import { findConsistentFillUps, findImplausibleIntervals } from './outliers';
 import { describeCell, type FillUpRow, type SkippedRow } from './parseRow';
-import { createStoredPredicate, getFillUpKey, ODOMETER_TOLERANCE_M } from './storedFillUps';
+import { createStoredPredicate, findContradictedFillUps, getFillUpKey } from './storedFillUps';
 import type { VehicleLog } from './vehicleLogs';
 
 /** What importing a log does to a vehicle's stored entries. */
@@ -22,19 +22,27 @@ export interface LogMerge {
 }
 
 export function mergeLog(log: VehicleLog, storedEntries: readonly FuelEntry[]): LogMerge {
-  const isStored = createStoredPredicate(storedEntries);
   const uniqueRows = [...new Map(log.rows.map((row) => [getFillUpKey(row.fillUp), row])).values()];
   uniqueRows.sort((first, second) => compareFillUps(first.fillUp, second.fillUp));
-  const consistentFillUps = findConsistentFillUps(uniqueRows.map((row) => row.fillUp));
+  const fillUps = uniqueRows.map((row) => row.fillUp);
+  const storedFillUps = new Set(fillUps.filter(createStoredPredicate(storedEntries)));
+  const consistentFillUps = findConsistentFillUps(fillUps);
+  const contradictedFillUps = findContradictedFillUps(fillUps, storedEntries);
+
+  /** Returns the end of a sentence about the reading, or null if it is in order. */
+  function getOrderFault(fillUp: FillUp): string | null {
+    if (storedFillUps.has(fillUp)) return null;
+    if (!consistentFillUps.has(fillUp)) return 'runs backwards or jumps, given the rows around it';
+    return contradictedFillUps.has(fillUp) ? 'runs backwards, given this vehicle’s fill-ups' : null;
+  }
 
   const keptRows: FillUpRow[] = [];
   const skippedRows = [...log.skippedRows];
   for (const row of uniqueRows) {
-    const { rowNumber, fillUp, odometerText } = row;
-    const fault = isStored(fillUp) ? null : getOrderFault(fillUp, consistentFillUps, storedEntries);
+    const fault = getOrderFault(row.fillUp);
     if (fault) {
-      const reason = describeCell('odometer', odometerText, fault);
-      skippedRows.push({ rowNumber, date: fillUp.date, reason });
+      const reason = describeCell('odometer', row.odometerText, fault);
+      skippedRows.push({ rowNumber: row.rowNumber, date: row.fillUp.date, reason });
     } else {
       keptRows.push(row);
     }
@@ -42,7 +50,7 @@ export function mergeLog(log: VehicleLog, storedEntries: readonly FuelEntry[]): 
 
   const rowsAfterGaps = findRowsAfterGaps(keptRows, skippedRows);
   const addedFillUps = keptRows
-    .filter((row) => !isStored(row.fillUp))
+    .filter((row) => !storedFillUps.has(row.fillUp))
     .map((row) => (rowsAfterGaps.has(row) ? markMissed(row.fillUp) : row.fillUp));
 
   const allFillUps = [...storedEntries, ...addedFillUps].sort(compareFillUps);
@@ -64,21 +72,6 @@ export function mergeLog(log: VehicleLog, storedEntries: readonly FuelEntry[]): 
 
 function markMissed(fillUp: FillUp): FillUp {
   return { ...fillUp, hasMissedPreviousEntry: true };
-}
-
-/** Returns the end of a sentence about the reading, or null if it is in order. */
-function getOrderFault(
-  fillUp: FillUp,
-  consistentFillUps: ReadonlySet<FillUp>,
-  storedEntries: readonly FuelEntry[],
-): string | null {
-  if (!consistentFillUps.has(fillUp)) return 'runs backwards or jumps, given the rows around it';
-  const hasConflict = storedEntries.some(({ date, odometerM }) => {
-    const excessM =
-      date < fillUp.date ? odometerM - fillUp.odometerM : fillUp.odometerM - odometerM;
-    return date !== fillUp.date && excessM >= ODOMETER_TOLERANCE_M;
-  });
-  return hasConflict ? 'runs backwards, given this vehicle’s fill-ups' : null;
 }
 
 /**

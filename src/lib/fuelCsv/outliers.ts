@@ -7,6 +7,9 @@ const MS_PER_DAY = 86_400_000;
 /** A day and a night at motorway speed; a reading that needs more is a typing error. */
 const MAX_DAILY_DISTANCE_M = 3_000_000;
 
+/** Bounds the search, which is otherwise quadratic in a file whose readings are all out of order. */
+const MAX_CONSECUTIVE_FAULT_COUNT = 200;
+
 /** Weather, load and traffic keep a tank within this factor of the median consumption. */
 const MAX_CONSUMPTION_FACTOR = 2.5;
 
@@ -41,8 +44,9 @@ export function findConsistentFillUps(fillUps: readonly FillUp[]): Set<FillUp> {
   for (const [lastIndex, { odometerM }] of fillUps.entries()) {
     let best: Sequence = { lastIndex, previous: null, length: 1, errorM: 0 };
     let volumeL = 0;
+    const firstIndex = Math.max(lastIndex - 1 - MAX_CONSECUTIVE_FAULT_COUNT, 0);
     // A sequence through `index` has at most `index + 2` items, so a clean log takes one step.
-    for (let index = lastIndex - 1; index >= 0 && index + 2 >= best.length; index--) {
+    for (let index = lastIndex - 1; index >= firstIndex && index + 2 >= best.length; index--) {
       volumeL += fillUps[index + 1].volumeL;
       const distanceM = odometerM - fillUps[index].odometerM;
       const maxDistanceM = (days[lastIndex] - days[index] + 1) * MAX_DAILY_DISTANCE_M;

@@ -3,7 +3,7 @@ import type { FillUp } from '@/lib/fuel/fillUp';
 import type { FuelEntry } from '@/lib/models';
 
 /** One fill-up, typed into two apps or converted between units, differs by less than these. */
-export const ODOMETER_TOLERANCE_M = 1000;
+const ODOMETER_TOLERANCE_M = 1000;
 const VOLUME_TOLERANCE_L = 0.06;
 
 /** Identifies a fill-up by its content. */
@@ -32,4 +32,26 @@ export function createStoredPredicate(entries: readonly FuelEntry[]): (fillUp: F
         Math.abs(odometerM - fillUp.odometerM) < ODOMETER_TOLERANCE_M &&
         Math.abs(volumeL - fillUp.volumeL) < VOLUME_TOLERANCE_L,
     );
+}
+
+/**
+ * Returns the fill-ups whose reading is below that of an earlier stored entry, or above that of a
+ * later one. Both lists are in `compareFillUps` order.
+ */
+export function findContradictedFillUps(
+  fillUps: readonly FillUp[],
+  entries: readonly FuelEntry[],
+): Set<FillUp> {
+  const contradictedFillUps = new Set<FillUp>();
+  let sameDayIndex = 0;
+  let laterIndex = 0;
+  for (const fillUp of fillUps) {
+    while (sameDayIndex < entries.length && entries[sameDayIndex].date < fillUp.date)
+      sameDayIndex++;
+    while (laterIndex < entries.length && entries[laterIndex].date <= fillUp.date) laterIndex++;
+    const minM = (entries[sameDayIndex - 1]?.odometerM ?? 0) - ODOMETER_TOLERANCE_M;
+    const maxM = (entries[laterIndex]?.odometerM ?? Infinity) + ODOMETER_TOLERANCE_M;
+    if (fillUp.odometerM < minM || fillUp.odometerM > maxM) contradictedFillUps.add(fillUp);
+  }
+  return contradictedFillUps;
 }

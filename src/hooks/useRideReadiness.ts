@@ -7,7 +7,7 @@ import { useVehicles } from './useVehicles';
 
 export type StartBlocker = 'noVehicle' | Exclude<LocationAccess, 'granted'>;
 
-interface RideReadiness {
+export interface RideReadiness {
   /** The vehicle of the current ride, or else the one that Start would use. */
   vehicle: VehicleWithTotals | undefined;
   /** What keeps a ride from starting; null when nothing does, and while that is being checked. */

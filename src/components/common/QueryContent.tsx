@@ -18,6 +18,19 @@ export function Skeleton({ height }: { height: number }): ReactElement {
   );
 }
 
+export function NotFoundState({ recordName }: { recordName: string }): ReactElement {
+    return (
+      <EmptyState
+        icon="map-marker-question-outline"
+        tone="neutral"
+        title={`${recordName} not found`}
+        message="It may have been deleted."
+      >
+        <Button label="Go back" variant="tonal" onPress={goBack} />
+      </EmptyState>
+    );
+}
+
 interface QueryContentProps<Data> {
   /** Null data means that the record does not exist. */
   query: { data: Data | null | undefined; isError: boolean; refetch(): unknown };
@@ -35,18 +48,7 @@ export function QueryContent<Data>({
   recordName = 'Page',
   children,
 }: QueryContentProps<Data>): ReactNode {
-  if (query.data === null) {
-    return (
-      <EmptyState
-        icon="map-marker-question-outline"
-        tone="neutral"
-        title={`${recordName} not found`}
-        message="It may have been deleted."
-      >
-        <Button label="Go back" variant="tonal" onPress={goBack} />
-      </EmptyState>
-    );
-  }
+  if (query.data === null) return <NotFoundState recordName={recordName} />;
   if (query.data !== undefined) return children(query.data);
   if (query.isError) {
     return (

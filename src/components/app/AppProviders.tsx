@@ -1,0 +1,42 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { type AppDependencies, DependenciesContext } from '@/hooks/useServices';
+import { FormatterProvider } from './FormatterProvider';
+import { SnackbarProvider } from './SnackbarProvider';
+import { StartupGate } from './StartupGate';
+import { AppThemeProvider } from './AppThemeProvider';
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    // Queries read the phone's own database: they work offline, and only actions outdate them.
+    defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } },
+  });
+}
+
+export function AppProviders({
+  services,
+  viewAdapters,
+  children,
+}: AppDependencies & { children: ReactNode }): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  const dependencies = useMemo(() => ({ services, viewAdapters }), [services, viewAdapters]);
+  return (
+    <DependenciesContext value={dependencies}>
+      <QueryClientProvider client={queryClient}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <FormatterProvider>
+              <AppThemeProvider>
+                <SnackbarProvider>
+                  <StartupGate>{children}</StartupGate>
+                </SnackbarProvider>
+              </AppThemeProvider>
+            </FormatterProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </DependenciesContext>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { HoldButton } from '@/components/common/HoldButton';
+import { spacing } from '@/constants/theme';
+import { useRecorder } from '@/hooks/useRecorder';
+import { useRideCommands } from '@/hooks/useRideCommands';
+import type { RideReadiness } from '@/hooks/useRideReadiness';
+
+interface RideControlsProps extends RideReadiness {
+  /** Puts every button on its own line, and lets them share the column's height. */
+  isStacked?: boolean;
+}
+
+export function RideControls({ vehicle, canStart, isStacked }: RideControlsProps): ReactElement {
+  const rideState = useRecorder((state) => state.rideState);
+  const { start, togglePause, stop } = useRideCommands();
+  const isPaused = rideState === 'paused';
+
+  return (
+    <>
+      <Button
+        label="Navigate route"
+        icon="navigation-variant-outline"
+        variant="outlined"
+        size="large"
+        onPress={() => router.push('/route')}
+      />
+      {rideState === 'idle' ? (
+        <Button
+          label="Start"
+          icon="play"
+          size="large"
+          isDisabled={!canStart}
+          onPress={() => vehicle && start.run({ vehicleId: vehicle.id })}
+          style={isStacked ? styles.grow : styles.start}
+        />
+      ) : (
+        <View style={[styles.activeControls, isStacked ? styles.grow : styles.row]}>
+          <Button
+            label={isPaused ? 'Resume' : 'Pause'}
+            icon={isPaused ? 'play' : 'pause'}
+            size="large"
+            onPress={() => togglePause.run()}
+            style={isStacked ? styles.grow : styles.half}
+          />
+          <HoldButton
+            label="Hold to stop"
+            icon="stop"
+            onHold={() => stop.run()}
+            style={isStacked ? styles.grow : styles.half}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  start: { minHeight: 88 },
+  activeControls: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  grow: { flexGrow: 1 },
+  half: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Row } from '@/components/common/Row';
+import { iconSizes, spacing } from '@/constants/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useIsRideActive, useRecorder } from '@/hooks/useRecorder';
+import { joinMeasurement } from '@/lib/format/numberFormatter';
+import { RideStateBadge } from './RideStateBadge';
+
+/** The header is one line, so that the live figures keep their room. */
+const MAX_HEADER_TEXT_SCALE = 1.2;
+
+const SIGNAL_DISPLAY = {
+  available: { icon: 'crosshairs-gps', color: 'onSurfaceVariant', label: 'GPS' },
+  searching: { icon: 'crosshairs-question', color: 'warning', label: 'Searching for GPS' },
+  lost: { icon: 'crosshairs-off', color: 'error', label: 'No GPS signal' },
+} as const;
+
+function GpsStatus(): ReactElement {
+  const formatter = useFormatter();
+  const { icon, color, label } = SIGNAL_DISPLAY[useRecorder((state) => state.signal)];
+  const accuracyText = useRecorder(({ signal, latestFix }) =>
+    signal === 'available' && latestFix
+      ? ` ±${joinMeasurement(formatter.formatShortDistance(latestFix.accuracyM))}`
+      : '',
+  );
+  return (
+    <Row style={styles.gpsStatus}>
+      <Icon name={icon} size={iconSizes.small} color={color} />
+      <AppText variant="secondaryStrong" color={color} maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
+        {label + accuracyText}
+      </AppText>
+    </Row>
+  );
+}
+
+export function RideHeader(): ReactElement {
+  const isRideActive = useIsRideActive();
+  return (
+    <Row style={styles.header}>
+      {!isRideActive && (
+        <AppText
+          variant="screenTitle"
+          color="primary"
+          role="heading"
+          maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+        >
+          Waywiser
+        </AppText>
+      )}
+      <RideStateBadge />
+      {isRideActive && <GpsStatus />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, paddingHorizontal: spacing.lg, justifyContent: 'space-between' },
+  gpsStatus: { gap: 6 },
+});

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Fill, Row } from '@/components/common/Row';
+import { ScreenContent, ScreenFooter } from '@/components/common/Screen';
+import { spacing } from '@/constants/theme';
+import { useIsRideActive } from '@/hooks/useRecorder';
+import type { RideReadiness } from '@/hooks/useRideReadiness';
+import { LiveFigures } from './LiveFigures';
+import { LiveSpeed } from './LiveSpeed';
+import { RecordingNotices } from './RecordingNotices';
+import { RideControls } from './RideControls';
+import { RideHeader } from './RideHeader';
+import { RideVehicleLine } from './RideVehicleLine';
+import { StartPrompt } from './StartPrompt';
+import { VehicleSwitcher } from './VehicleSwitcher';
+
+/** Below these window sizes, in points, average and maximum give way to the speed. */
+const MIN_PORTRAIT_HEIGHT_FOR_ALL_FIGURES = 760;
+const MIN_LANDSCAPE_WIDTH_FOR_ALL_FIGURES = 820;
+
+/** The vehicle and the speed, or whatever keeps the rider from seeing a speed. */
+function RideStatus({ vehicle, blocker }: RideReadiness): ReactElement {
+  const isRideActive = useIsRideActive();
+  return (
+    <>
+      {vehicle &&
+        (isRideActive ? <RideVehicleLine vehicle={vehicle} /> : <VehicleSwitcher vehicle={vehicle} />)}
+      <RecordingNotices />
+      {blocker && !isRideActive ? (
+        <View style={styles.prompt}>
+          <StartPrompt blocker={blocker} />
+        </View>
+      ) : (
+        <LiveSpeed />
+      )}
+    </>
+  );
+}
+
+export function PortraitRideLayout(readiness: RideReadiness): ReactElement {
+  const isRideActive = useIsRideActive();
+  const isTall = useWindowDimensions().height >= MIN_PORTRAIT_HEIGHT_FOR_ALL_FIGURES;
+  const showsFigures = isRideActive || isTall || !readiness.blocker;
+  return (
+    <>
+      <RideHeader />
+      <ScreenContent>
+        <RideStatus {...readiness} />
+        {showsFigures && <LiveFigures layout={isRideActive && isTall ? 'grid' : 'row'} />}
+      </ScreenContent>
+      <ScreenFooter>
+        <RideControls {...readiness} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function LandscapeRideLayout(readiness: RideReadiness): ReactElement {
+  const isRideActive = useIsRideActive();
+  const isWide = useWindowDimensions().width >= MIN_LANDSCAPE_WIDTH_FOR_ALL_FIGURES;
+  const showsGrid = isRideActive && isWide;
+  return (
+    <>
+      <RideHeader />
+      <Row style={styles.columns}>
+        <Fill>
+          <ScrollView contentContainerStyle={styles.statusColumn}>
+            <RideStatus {...readiness} />
+          </ScrollView>
+        </Fill>
+        <View style={showsGrid ? styles.wideColumn : styles.column}>
+          <LiveFigures layout={showsGrid ? 'grid' : 'column'} style={styles.figures} />
+        </View>
+        <View style={styles.column}>
+          <RideControls {...readiness} isStacked />
+        </View>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { flexGrow: 1, justifyContent: 'center' },
+  columns: {
+    flex: 1,
+    alignItems: 'stretch',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  statusColumn: { flexGrow: 1, gap: spacing.sm },
+  column: { width: 180, gap: spacing.sm },
+  wideColumn: { width: 330 },
+  figures: { flex: 1, justifyContent: 'space-evenly' },
+});

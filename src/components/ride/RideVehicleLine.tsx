@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Row } from '@/components/common/Row';
+import { VEHICLE_TYPE_DISPLAY } from '@/components/vehicle/vehicleTypes';
+import { spacing } from '@/constants/theme';
+import { useOdometerText } from '@/hooks/useOdometerText';
+import type { VehicleWithTotals } from '@/lib/models';
+
+/** The vehicle of the running ride, which cannot be switched, with its rising odometer. */
+export function RideVehicleLine({ vehicle }: { vehicle: VehicleWithTotals }): ReactElement {
+  return (
+    <Row style={styles.line}>
+      <Icon name={VEHICLE_TYPE_DISPLAY[vehicle.type].icon} color="onSurfaceVariant" />
+      <AppText variant="bodyStrong" color="onSurfaceVariant" numberOfLines={1} style={styles.name}>
+        {vehicle.name}
+      </AppText>
+      <AppText variant="bodyStrong" color="onSurfaceVariant">
+        {`· ${useOdometerText(vehicle)}`}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ line: { gap: spacing.sm }, name: { flexShrink: 1 } });

@@ -1,0 +1,38 @@
+import { Barlow_400Regular } from '@expo-google-fonts/barlow/400Regular';
+import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
+import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
+import { BarlowSemiCondensed_600SemiBold } from '@expo-google-fonts/barlow-semi-condensed/600SemiBold';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { loadAsync } from 'expo-font';
+import { fontFamilies } from '@/constants/theme';
+import { listVehicles } from '@/db/vehicleRepository';
+import { useServices } from './useServices';
+
+const FONTS = {
+  [fontFamilies.regular]: Barlow_400Regular,
+  [fontFamilies.semiBold]: Barlow_600SemiBold,
+  [fontFamilies.bold]: Barlow_700Bold,
+  [fontFamilies.figure]: BarlowSemiCondensed_600SemiBold,
+};
+
+/** Loads what the first screen needs. It fails only if the database cannot be used. */
+export function useStartup(): UseQueryResult<true> {
+  const { adapters, database, settings, rideRecorder } = useServices();
+  const queryClient = useQueryClient();
+
+  return useQuery({
+    queryKey: ['startup'],
+    staleTime: 'static',
+    async queryFn() {
+      // The app is usable with system fonts, default settings or leftover temporary files.
+      await Promise.allSettled([
+        loadAsync(FONTS),
+        settings.load(),
+        adapters.files.deleteAllTemporaryFiles(),
+      ]);
+      await rideRecorder.restore();
+      queryClient.setQueryData(['vehicles'], await database.read(listVehicles));
+      return true as const;
+    },
+  });
+}

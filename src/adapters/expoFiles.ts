@@ -48,7 +48,9 @@ export const expoFiles: FileAdapter = {
 
   async deleteTemporaryFile({ uri }) {
     const file = new File(uri);
-    const isTemporary = getTemporaryDirectories().some((directory) => uri.startsWith(directory.uri));
+    const isTemporary = getTemporaryDirectories().some((directory) =>
+      uri.startsWith(directory.uri),
+    );
     if (isTemporary && file.exists) file.delete();
   },
 

@@ -21,7 +21,10 @@ export function PhoneMapRenderer({ ref, ...props }: MapRendererProps): ReactElem
   // Google's map is blank, lines included, until it has loaded once, so it loads under the SVG map.
   return (
     <>
-      <NativeMapView {...props} onTilesLoaded={() => updateSettings({ hasNativeMapLoaded: true })} />
+      <NativeMapView
+        {...props}
+        onTilesLoaded={() => updateSettings({ hasNativeMapLoaded: true })}
+      />
       <SvgMapView ref={ref} {...props} />
     </>
   );

@@ -3,10 +3,10 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { type AppDependencies, DependenciesContext } from '@/hooks/useServices';
+import { AppThemeProvider } from './AppThemeProvider';
 import { FormatterProvider } from './FormatterProvider';
 import { SnackbarProvider } from './SnackbarProvider';
 import { StartupGate } from './StartupGate';
-import { AppThemeProvider } from './AppThemeProvider';
 
 function createQueryClient(): QueryClient {
   return new QueryClient({

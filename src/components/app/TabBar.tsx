@@ -12,7 +12,12 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 const TABS: { routeName: string; label: string; icon: IconName; selectedIcon: IconName }[] = [
   { routeName: 'index', label: 'Ride', icon: 'speedometer', selectedIcon: 'speedometer' },
   { routeName: 'history', label: 'History', icon: 'history', selectedIcon: 'history' },
-  { routeName: 'vehicles', label: 'Vehicles', icon: 'garage-variant', selectedIcon: 'garage-variant' },
+  {
+    routeName: 'vehicles',
+    label: 'Vehicles',
+    icon: 'garage-variant',
+    selectedIcon: 'garage-variant',
+  },
   { routeName: 'settings', label: 'Settings', icon: 'cog-outline', selectedIcon: 'cog' },
 ];
 
@@ -26,7 +31,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View style={{ backgroundColor: colors.background }}>
-      {selectedRouteName !== 'index' && <ActiveRideBar onPress={() => navigation.navigate('index')} />}
+      {selectedRouteName !== 'index' && (
+        <ActiveRideBar onPress={() => navigation.navigate('index')} />
+      )}
       <View
         role="tablist"
         style={[

@@ -19,16 +19,16 @@ export function Skeleton({ height }: { height: number }): ReactElement {
 }
 
 export function NotFoundState({ recordName }: { recordName: string }): ReactElement {
-    return (
-      <EmptyState
-        icon="map-marker-question-outline"
-        tone="neutral"
-        title={`${recordName} not found`}
-        message="It may have been deleted."
-      >
-        <Button label="Go back" variant="tonal" onPress={goBack} />
-      </EmptyState>
-    );
+  return (
+    <EmptyState
+      icon="map-marker-question-outline"
+      tone="neutral"
+      title={`${recordName} not found`}
+      message="It may have been deleted."
+    >
+      <Button label="Go back" variant="tonal" onPress={goBack} />
+    </EmptyState>
+  );
 }
 
 interface QueryContentProps<Data> {

@@ -12,8 +12,18 @@ export const DotGrid = memo(function DotGrid({ width, height }: Size) {
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
       <Defs>
-        <Pattern id={patternId} width={DOT_SPACING} height={DOT_SPACING} patternUnits="userSpaceOnUse">
-          <Circle cx={DOT_SPACING / 2} cy={DOT_SPACING / 2} r={1} fill={useColors().outlineVariant} />
+        <Pattern
+          id={patternId}
+          width={DOT_SPACING}
+          height={DOT_SPACING}
+          patternUnits="userSpaceOnUse"
+        >
+          <Circle
+            cx={DOT_SPACING / 2}
+            cy={DOT_SPACING / 2}
+            r={1}
+            fill={useColors().outlineVariant}
+          />
         </Pattern>
       </Defs>
       <Rect width={width} height={height} fill={`url(#${patternId})`} />

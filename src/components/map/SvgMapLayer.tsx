@@ -40,7 +40,11 @@ export function SvgMapLayer({
   const height = size.height + 2 * LAYER_MARGIN;
   return (
     <Animated.View style={[styles.layer, { width, height }, animatedStyle]}>
-      <Svg width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
+      <Svg
+        width={width}
+        height={height}
+        viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+      >
         {lines.map((line, index) => (
           <Path
             key={index}

@@ -62,7 +62,10 @@ export function SvgMapView({
       <View style={[styles.map, { backgroundColor: useColors().surface }]}>
         <DotGrid {...size} />
         {/* A new layer mounts with its own transform, so the two change in the same frame. */}
-        <SvgMapLayer key={JSON.stringify(anchor)} {...{ anchor, cameraStore, size, lines, markers }} />
+        <SvgMapLayer
+          key={JSON.stringify(anchor)}
+          {...{ anchor, cameraStore, size, lines, markers }}
+        />
         <ScaleBar camera={anchor} />
       </View>
     </GestureDetector>

@@ -48,5 +48,10 @@ export function ActiveRideBar({ onPress }: { onPress(): void }): ReactElement | 
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: touchTargets.regular, gap: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: touchTargets.regular,
+    gap: spacing.sm,
+  },
 });

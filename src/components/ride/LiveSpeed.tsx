@@ -31,7 +31,12 @@ export function LiveSpeed(): ReactElement {
   const unit = formatter.units.speed.symbol;
 
   return (
-    <View accessible aria-label={`Speed: ${speedText} ${unit}`} onLayout={onLayout} style={styles.area}>
+    <View
+      accessible
+      aria-label={`Speed: ${speedText} ${unit}`}
+      onLayout={onLayout}
+      style={styles.area}
+    >
       {/* Positioned absolutely, so that the digits do not change the size they are fitted to. */}
       <View style={styles.content}>
         <AppText

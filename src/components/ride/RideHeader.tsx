@@ -29,7 +29,11 @@ function GpsStatus(): ReactElement {
   return (
     <Row style={styles.gpsStatus}>
       <Icon name={icon} size={iconSizes.small} color={color} />
-      <AppText variant="secondaryStrong" color={color} maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
+      <AppText
+        variant="secondaryStrong"
+        color={color}
+        maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+      >
         {label + accuracyText}
       </AppText>
     </Row>

@@ -24,7 +24,11 @@ function RideStatus({ vehicle, blocker }: RideReadiness): ReactElement {
   return (
     <>
       {vehicle &&
-        (isRideActive ? <RideVehicleLine vehicle={vehicle} /> : <VehicleSwitcher vehicle={vehicle} />)}
+        (isRideActive ? (
+          <RideVehicleLine vehicle={vehicle} />
+        ) : (
+          <VehicleSwitcher vehicle={vehicle} />
+        ))}
       <RecordingNotices />
       {blocker && !isRideActive ? (
         <View style={styles.prompt}>

@@ -1,0 +1,18 @@
+const path = require('node:path');
+const { getConfig } = require('expo/config');
+
+const { name, slug, scheme, version, userInterfaceStyle, extra } = getConfig(
+  path.join(__dirname, '..'),
+  { skipPlugins: true },
+).exp;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  extra,
+  platforms: ['android', 'ios', 'web'],
+  web: { output: 'single' },
+};

@@ -1,0 +1,118 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { DevControls } from '../dev/devControls';
+import type { SampleDataKind } from '../dev/sampleData/insertSampleData';
+import type { Simulation } from '../dev/simulation/simulatedGps';
+import { auditScreen } from './auditScreen';
+
+declare const devControls: DevControls;
+
+const PORTRAIT_VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 360, height: 640 },
+];
+const WIDE_VIEWPORTS = [
+  { width: 844, height: 390 },
+  { width: 640, height: 360 },
+  { width: 820, height: 1180 },
+];
+/** Longer than Paper's dialog and snackbar animations. */
+const ANIMATION_TIMEOUT_MS = 400;
+const LAYOUT_TIMEOUT_MS = 150;
+const HOLD_DURATION_MS = 1300;
+
+/** Drives the exported dev entry as a rider would. */
+export class PreviewApp {
+  constructor(readonly page: Page) {}
+
+  /** Opens `path`. The GPS delivers fixes only through `ride`, unless `timeScale` is set. */
+  async open(path = '/', sampleData?: SampleDataKind) {
+    await this.page.goto(sampleData ? '/settings' : path);
+    await this.waitForStartup();
+    if (sampleData)
+      await this.page.evaluate((kind) => devControls.loadSampleData(kind), sampleData);
+    await this.simulate({ timeScale: 0 });
+    if (sampleData) await this.restart(path);
+  }
+
+  async restart(path = '/') {
+    await this.page.goto(path);
+    await this.waitForStartup();
+  }
+
+  private async waitForStartup() {
+    await this.page.addStyleTag({ content: '[data-testid=devPanel] { display: none }' });
+    await expect(
+      this.page.getByRole('button').or(this.page.getByRole('tab')).first(),
+    ).toBeVisible();
+  }
+
+  simulate(changes: Partial<Simulation>) {
+    return this.page.evaluate((state) => devControls.gps.store.setState(state), changes);
+  }
+
+  /** Rides for `durationS` simulated seconds, delivered as one batch. */
+  async ride(speedMps: number, durationS: number) {
+    await this.simulate({ speedMps });
+    await this.page.evaluate((seconds) => devControls.gps.advance(seconds), durationS);
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Finds visible text; screens under the current one stay in the page. */
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  /** Presses the topmost button called `name`. */
+  press(name: string | RegExp) {
+    return this.getButton(name).last().click();
+  }
+
+  hold(name: string) {
+    return this.getButton(name).click({ delay: HOLD_DURATION_MS });
+  }
+
+  openTab(name: string) {
+    return this.page.getByRole('tab', { name, exact: true }).click();
+  }
+
+  fill(label: string, text: string) {
+    return this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
+  }
+
+  /** Presses a button that opens the file picker, and picks `files` (name to content). */
+  async pickFiles(buttonName: string | RegExp, files: Record<string, string | Buffer>) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.press(buttonName);
+    await (
+      await fileChooser
+    ).setFiles(
+      Object.entries(files).map(([name, content]) => ({
+        name,
+        mimeType: 'application/octet-stream',
+        buffer: Buffer.from(content),
+      })),
+    );
+  }
+
+  /**
+   * Saves the current state in both themes and phone sizes, and audits each rendering. `isWide`
+   * adds two landscape sizes and a tablet.
+   */
+  async capture(name: string, { isWide = false } = {}) {
+    await this.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+    for (const viewport of [...PORTRAIT_VIEWPORTS, ...(isWide ? WIDE_VIEWPORTS : [])]) {
+      await this.page.setViewportSize(viewport);
+      for (const colorScheme of ['light', 'dark'] as const) {
+        await this.page.emulateMedia({ colorScheme });
+        await this.page.waitForTimeout(LAYOUT_TIMEOUT_MS);
+        const path = `screenshots/${name}.${viewport.width}.${colorScheme}.png`;
+        await this.page.screenshot({ path });
+        expect.soft(await this.page.evaluate(auditScreen), path).toEqual([]);
+      }
+    }
+    await this.page.setViewportSize(PORTRAIT_VIEWPORTS[0]);
+  }
+}

@@ -1,0 +1,4 @@
+/** Renders nothing. */
+export function FakeMapRenderer(): null {
+  return null;
+}

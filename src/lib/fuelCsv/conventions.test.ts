@@ -76,6 +76,11 @@ describe('decimal separator', () => {
     expect(parseFillUps(text)[0].cost).toBe(expectedCost);
   });
 
+  it('is asked for when only the volumes suggest that a reading has three decimals', () => {
+    const text = buildWaywiserCsv(['2026-01-10,12.345,15.5,25,yes,no,']);
+    expect(getOpenQuestions(text)).toMatchObject([{ key: 'decimalSeparator' }]);
+  });
+
   it('is asked for when no other number settles it', () => {
     expect(getOpenQuestions(buildWaywiserCsv(['2026-01-10,12.345,15,25,yes,no,']))).toMatchObject([
       { key: 'decimalSeparator', prompt: expect.stringContaining('“12.345”') },

@@ -104,19 +104,31 @@ function inferDateOrder({ rows }: FuelTable, today: CalendarDate): Question<'dat
   };
 }
 
-/** No volume reaches 1,000, so any separator in one is decimal. */
 function inferDecimalSeparator({ rows }: FuelTable): Question<'decimalSeparator'> {
-  const texts = rows.flatMap(({ cells }) => [cells.odometer, cells.cost]);
-  const ambiguousText = texts.find(isAmbiguousNumber);
+  const readings = rows.map(({ cells }) => cells.odometer);
+  const readingsAndCosts = [...readings, ...rows.map(({ cells }) => cells.cost)];
+  const ambiguousText = readingsAndCosts.find(isAmbiguousNumber);
   const question = {
     key: 'decimalSeparator',
-    prompt: `Numbers such as “${ambiguousText}” can be read in two ways. What marks the decimals in this file?`,
+    prompt: `The number “${ambiguousText}” can be read in two ways. Which style is it written in?`,
   } as const;
   if (ambiguousText === undefined) return { ...question, candidates: ['.'] };
 
-  const clearTexts = texts.filter((text) => !isAmbiguousNumber(text));
-  const volumeTexts = rows.map(({ cells }) => cells.volume);
-  const separators = new Set([...clearTexts, ...volumeTexts].map(getLastSeparator));
-  const usedSeparators = (['.', ','] as const).filter((separator) => separators.has(separator));
-  return { ...question, candidates: usedSeparators.length === 1 ? usedSeparators : ['.', ','] };
+  // No volume reaches 1,000, so any separator in one is decimal.
+  const volumes = rows.map(({ cells }) => cells.volume);
+  const separators = listLastSeparators([...readingsAndCosts.filter(isClearNumber), ...volumes]);
+  // People type "12.345" km beside "15.5" L, so only other readings prove that a reading has decimals.
+  const hasDoubtfulReading =
+    listLastSeparators(readings.filter(isAmbiguousNumber)).includes(separators[0]) &&
+    listLastSeparators(readings.filter(isClearNumber)).length === 0;
+  const isSettled = separators.length === 1 && !hasDoubtfulReading;
+  return { ...question, candidates: isSettled ? separators : ['.', ','] };
+}
+
+function isClearNumber(text: string): boolean {
+  return !isAmbiguousNumber(text);
+}
+
+function listLastSeparators(texts: readonly string[]): DecimalSeparator[] {
+  return [...new Set(texts.map(getLastSeparator))].filter((separator) => separator !== null);
 }

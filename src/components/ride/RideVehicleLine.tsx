@@ -5,7 +5,7 @@ import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { VEHICLE_TYPE_DISPLAY } from '@/components/vehicle/vehicleTypes';
 import { spacing } from '@/constants/theme';
-import { useOdometerText } from '@/hooks/useOdometerText';
+import { useVehicleReadings } from '@/hooks/useVehicleReadings';
 import type { VehicleWithTotals } from '@/lib/models';
 
 /** The vehicle of the running ride, which cannot be switched, with its rising odometer. */
@@ -17,7 +17,7 @@ export function RideVehicleLine({ vehicle }: { vehicle: VehicleWithTotals }): Re
         {vehicle.name}
       </AppText>
       <AppText variant="bodyStrong" color="onSurfaceVariant">
-        {`· ${useOdometerText(vehicle)}`}
+        {`· ${useVehicleReadings(vehicle)}`}
       </AppText>
     </Row>
   );

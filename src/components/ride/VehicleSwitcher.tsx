@@ -11,7 +11,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { VEHICLE_TYPE_DISPLAY } from '@/components/vehicle/vehicleTypes';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useOdometerText } from '@/hooks/useOdometerText';
+import { useVehicleReadings } from '@/hooks/useVehicleReadings';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import { useVehicles } from '@/hooks/useVehicles';
 import { joinMeasurement } from '@/lib/format/numberFormatter';
@@ -61,12 +61,12 @@ function VehicleOptions({
 
 export function VehicleSwitcher({ vehicle }: { vehicle: VehicleWithTotals }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const odometerText = useOdometerText(vehicle);
+  const readingsText = useVehicleReadings(vehicle);
   const close = (): void => setIsOpen(false);
   return (
     <>
       <TouchableCard
-        label={`Switch vehicle. ${vehicle.name}, ${odometerText}`}
+        label={`Switch vehicle. ${vehicle.name}, ${readingsText}`}
         onPress={() => setIsOpen(true)}
         style={styles.card}
       >
@@ -75,7 +75,7 @@ export function VehicleSwitcher({ vehicle }: { vehicle: VehicleWithTotals }): Re
           <AppText variant="rowTitle" numberOfLines={1}>
             {vehicle.name}
           </AppText>
-          <AppText color="onSurfaceVariant">{odometerText}</AppText>
+          <AppText color="onSurfaceVariant">{readingsText}</AppText>
         </Fill>
         <Icon name="unfold-more-horizontal" color="onSurfaceVariant" />
       </TouchableCard>

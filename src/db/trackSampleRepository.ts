@@ -1,0 +1,20 @@
+import type { SqlDriver } from '@/adapters/types';
+import type { TrackSample } from '@/lib/rides/profiles';
+
+/**
+ * Lists about `sampleCount` evenly spaced points of a ride, plus both ends of every segment. A
+ * shorter track is returned whole.
+ */
+export function listTrackSamples(sql: SqlDriver, rideId: string, sampleCount: number): Promise<TrackSample[]> {
+  return sql.getAll(
+    `WITH points AS NOT MATERIALIZED (
+       SELECT * FROM trackPoints WHERE rideKey = (SELECT rideKey FROM rides WHERE id = ?)
+     ),
+     segmentEnds AS (SELECT min(seq) AS firstSeq, max(seq) AS lastSeq FROM points GROUP BY segment)
+     SELECT segment, timestampMs, lat, lon, speedMps, altitudeM FROM points
+     WHERE seq % (SELECT max(seq) / CAST(? AS INTEGER) + 1 FROM points) = 0
+       OR seq IN (SELECT firstSeq FROM segmentEnds UNION SELECT lastSeq FROM segmentEnds)
+     ORDER BY seq`,
+    [rideId, sampleCount],
+  );
+}

@@ -24,7 +24,11 @@ export default function HistoryScreen(): ReactElement {
 
   return (
     <Screen isTab>
-      <HistoryHeader canSearch={hasRides} searchText={searchText} onSearchTextChange={setSearchText} />
+      <HistoryHeader
+        canSearch={hasRides}
+        searchText={searchText}
+        onSearchTextChange={setSearchText}
+      />
       {hasRides && vehicles.length > 1 && (
         <VehicleFilter vehicles={vehicles} selectedId={vehicleId} onSelect={setSelectedVehicleId} />
       )}
@@ -37,7 +41,9 @@ export default function HistoryScreen(): ReactElement {
               key={vehicleId}
               items={items}
               vehicles={vehicles}
-              onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
+              onEndReached={() =>
+                history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })
+              }
             />
           );
         }}

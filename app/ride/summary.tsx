@@ -16,7 +16,11 @@ export default function RideSummaryScreen(): ReactElement {
   if (!currentRide || rideState !== 'idle') return <Redirect href="/" />;
   return (
     <Screen>
-      <QueryContent query={rideQuery} skeletonHeights={[48, TRACK_CARD_HEIGHT, 240]} recordName="Ride">
+      <QueryContent
+        query={rideQuery}
+        skeletonHeights={[48, TRACK_CARD_HEIGHT, 240]}
+        recordName="Ride"
+      >
         {/* After a failed write, the recorder's totals are ahead of the stored ones. */}
         {(ride) => <RideSummary ride={{ ...ride, ...totals }} />}
       </QueryContent>

@@ -5,7 +5,11 @@ import type { TrackSample } from '@/lib/rides/profiles';
  * Lists about `sampleCount` evenly spaced points of a ride, plus both ends of every segment. A
  * shorter track is returned whole.
  */
-export function listTrackSamples(sql: SqlDriver, rideId: string, sampleCount: number): Promise<TrackSample[]> {
+export function listTrackSamples(
+  sql: SqlDriver,
+  rideId: string,
+  sampleCount: number,
+): Promise<TrackSample[]> {
   return sql.getAll(
     `WITH points AS NOT MATERIALIZED (
        SELECT * FROM trackPoints WHERE rideKey = (SELECT rideKey FROM rides WHERE id = ?)

@@ -1,4 +1,8 @@
-import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { listHistoryRides, listMonthTotals } from '@/db/historyRepository';
 import {
   createHistoryItems,
@@ -19,7 +23,10 @@ interface HistoryPage {
 }
 
 function selectItems({ pages }: { pages: HistoryPage[] }): HistoryItem[] {
-  return createHistoryItems(pages.flatMap((page) => page.rides), pages[0].monthTotals);
+  return createHistoryItems(
+    pages.flatMap((page) => page.rides),
+    pages[0].monthTotals,
+  );
 }
 
 export function useHistory(filter: HistoryFilter): UseInfiniteQueryResult<HistoryItem[]> {
@@ -32,7 +39,8 @@ export function useHistory(filter: HistoryFilter): UseInfiniteQueryResult<Histor
         monthTotals: offset === 0 ? await listMonthTotals(sql, filter) : [],
       })),
     initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) => (page.rides.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
+    getNextPageParam: (page, _pages, offset) =>
+      page.rides.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
     select: selectItems,
     placeholderData: keepPreviousData,
   });

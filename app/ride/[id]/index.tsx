@@ -14,8 +14,14 @@ export default function RideDetailScreen(): ReactElement {
   const ride = rideQuery.data;
   return (
     <Screen>
-      <BackHeader title={ride ? getRideTitle(ride) : 'Ride'}>{ride && <RideActions ride={ride} />}</BackHeader>
-      <QueryContent query={rideQuery} skeletonHeights={[TRACK_CARD_HEIGHT, 240, 130]} recordName="Ride">
+      <BackHeader title={ride ? getRideTitle(ride) : 'Ride'}>
+        {ride && <RideActions ride={ride} />}
+      </BackHeader>
+      <QueryContent
+        query={rideQuery}
+        skeletonHeights={[TRACK_CARD_HEIGHT, 240, 130]}
+        recordName="Ride"
+      >
         {(loadedRide) => <RideDetail ride={loadedRide} />}
       </QueryContent>
     </Screen>

@@ -29,5 +29,10 @@ export default function RideMapScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, overflow: 'hidden', borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel },
+  panel: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+  },
 });

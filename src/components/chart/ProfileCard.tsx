@@ -23,7 +23,12 @@ interface ProfileCardProps {
 }
 
 /** A value over the distance of a ride. It is hidden when there is no line to draw. */
-export function ProfileCard({ title, points, range, formatValue }: ProfileCardProps): ReactElement | null {
+export function ProfileCard({
+  title,
+  points,
+  range,
+  formatValue,
+}: ProfileCardProps): ReactElement | null {
   const colors = useColors();
   const { size, onLayout } = useLayoutSize();
   if (points.length < 2) return null;
@@ -47,7 +52,12 @@ export function ProfileCard({ title, points, range, formatValue }: ProfileCardPr
       <View aria-hidden onLayout={onLayout} style={styles.chart}>
         <Svg width={width} height={CHART_HEIGHT}>
           <Path d={createArea(points) ?? ''} fill={colors.primaryContainer} />
-          <Path d={createArea.lineY1()(points) ?? ''} fill="none" stroke={colors.primary} strokeWidth={LINE_WIDTH} />
+          <Path
+            d={createArea.lineY1()(points) ?? ''}
+            fill="none"
+            stroke={colors.primary}
+            strokeWidth={LINE_WIDTH}
+          />
         </Svg>
       </View>
     </Card>

@@ -16,14 +16,20 @@ interface HistoryHeaderProps {
   onSearchTextChange(searchText: string | null): void;
 }
 
-export function HistoryHeader({ canSearch, searchText, onSearchTextChange }: HistoryHeaderProps): ReactElement {
+export function HistoryHeader({
+  canSearch,
+  searchText,
+  onSearchTextChange,
+}: HistoryHeaderProps): ReactElement {
   const closeSearch = (): void => onSearchTextChange(null);
   useBackHandler(searchText !== null, closeSearch);
 
   if (searchText === null) {
     return (
       <TitleHeader title="History">
-        {canSearch && <IconButton icon="magnify" label="Search" onPress={() => onSearchTextChange('')} />}
+        {canSearch && (
+          <IconButton icon="magnify" label="Search" onPress={() => onSearchTextChange('')} />
+        )}
       </TitleHeader>
     );
   }

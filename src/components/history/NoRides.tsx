@@ -13,7 +13,12 @@ export function NoRides(): ReactElement {
         message="Every ride that you save appears here, with its track and figures."
       />
       <ScreenFooter>
-        <Button label="Go to Ride" icon="speedometer" size="large" onPress={() => router.navigate('/')} />
+        <Button
+          label="Go to Ride"
+          icon="speedometer"
+          size="large"
+          onPress={() => router.navigate('/')}
+        />
       </ScreenFooter>
     </>
   );
@@ -21,7 +26,12 @@ export function NoRides(): ReactElement {
 
 export function NoMatchingRides({ onClear }: { onClear(): void }): ReactElement {
   return (
-    <EmptyState icon="magnify" tone="neutral" title="No matching rides" message="Try other words or another vehicle.">
+    <EmptyState
+      icon="magnify"
+      tone="neutral"
+      title="No matching rides"
+      message="Try other words or another vehicle."
+    >
       <Button label="Show all rides" variant="tonal" onPress={onClear} />
     </EmptyState>
   );

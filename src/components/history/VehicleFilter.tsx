@@ -23,7 +23,11 @@ export function VehicleFilter(props: VehicleFilterProps): ReactElement {
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
-      <Chip label="All" isSelected={props.selectedId === null} onPress={() => props.onSelect(null)} />
+      <Chip
+        label="All"
+        isSelected={props.selectedId === null}
+        onPress={() => props.onSelect(null)}
+      />
       <VehicleChips {...props} />
     </ScrollView>
   );

@@ -24,7 +24,12 @@ export function RideActions({ ride }: { ride: Ride }): ReactElement {
 
   return (
     <>
-      <IconButton icon="share-variant-outline" label="Share as GPX" isDisabled={shareGpx.isPending} onPress={() => shareGpx.run(ride)} />
+      <IconButton
+        icon="share-variant-outline"
+        label="Share as GPX"
+        isDisabled={shareGpx.isPending}
+        onPress={() => shareGpx.run(ride)}
+      />
       <IconButton icon="dots-vertical" label="Ride options" onPress={() => setOverlay('menu')} />
       <MenuSheet
         isVisible={overlay === 'menu'}
@@ -36,8 +41,17 @@ export function RideActions({ ride }: { ride: Ride }): ReactElement {
             icon: 'pencil-outline',
             onPress: () => router.push({ pathname: '/ride/[id]/edit', params: { id: ride.id } }),
           },
-          { label: 'Ride this again', icon: 'navigation-variant-outline', onPress: () => saveAsRoute.run(ride) },
-          { label: 'Delete ride', icon: 'trash-can-outline', isDestructive: true, onPress: () => setOverlay('deleteDialog') },
+          {
+            label: 'Ride this again',
+            icon: 'navigation-variant-outline',
+            onPress: () => saveAsRoute.run(ride),
+          },
+          {
+            label: 'Delete ride',
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: () => setOverlay('deleteDialog'),
+          },
         ]}
       />
       <ConfirmDialog

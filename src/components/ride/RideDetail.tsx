@@ -19,7 +19,12 @@ function RideProfiles({ ride }: { ride: Ride }): ReactElement {
   const elevationsM = elevations.map((point) => point.value);
   return (
     <>
-      <ProfileCard title="Speed" points={speeds} range={[0, ride.maxSpeedMps]} formatValue={formatSpeed} />
+      <ProfileCard
+        title="Speed"
+        points={speeds}
+        range={[0, ride.maxSpeedMps]}
+        formatValue={formatSpeed}
+      />
       <ProfileCard
         title="Elevation"
         points={elevations}

@@ -16,17 +16,30 @@ import { RideTextFields } from './RideTextFields';
 
 export function RideForm({ ride }: { ride: Ride }): ReactElement {
   const distanceText = joinMeasurement(useFormatter().formatDistance(ride.distanceM));
-  const vehicles = useVehicles().data?.filter(({ id, archived }) => !archived || id === ride.vehicleId);
+  const vehicles = useVehicles().data?.filter(
+    ({ id, archived }) => !archived || id === ride.vehicleId,
+  );
   const form = useDefinedForm(defineRideForm(ride));
   const vehicleField = useController({ control: form.control, name: 'vehicleId' }).field;
-  const formScreen = useFormScreen(form, (sql, details) => updateRideDetails(sql, { ...ride, ...details }), 'Ride updated');
+  const formScreen = useFormScreen(
+    form,
+    (sql, details) => updateRideDetails(sql, { ...ride, ...details }),
+    'Ride updated',
+  );
 
   return (
     <FormContent {...formScreen}>
       <RideTextFields control={form.control} ride={ride} />
-      <Field label="Vehicle" hint={`The ride’s ${distanceText} count towards this vehicle’s odometer.`}>
+      <Field
+        label="Vehicle"
+        hint={`The ride’s ${distanceText} count towards this vehicle’s odometer.`}
+      >
         <ChipGroup>
-          <VehicleChips vehicles={vehicles ?? []} selectedId={vehicleField.value} onSelect={vehicleField.onChange} />
+          <VehicleChips
+            vehicles={vehicles ?? []}
+            selectedId={vehicleField.value}
+            onSelect={vehicleField.onChange}
+          />
         </ChipGroup>
       </Field>
     </FormContent>

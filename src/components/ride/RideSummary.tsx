@@ -46,7 +46,10 @@ export function RideSummary({ ride }: { ride: Ride }): ReactElement {
       await rideRecorder.discard();
       leaveGuard.leave(() => router.dismissTo('/'));
     },
-    { successMessage: 'Ride discarded', failureMessage: 'The ride could not be discarded. Try again.' },
+    {
+      successMessage: 'Ride discarded',
+      failureMessage: 'The ride could not be discarded. Try again.',
+    },
   );
   const submitForm = form.handleSubmit(save.run);
 
@@ -73,7 +76,13 @@ export function RideSummary({ ride }: { ride: Ride }): ReactElement {
       </ScreenContent>
       <ScreenFooter>
         <Row>
-          <Button label="Discard" variant="dangerText" size="large" onPress={() => setOpenDialog('discard')} style={styles.discard} />
+          <Button
+            label="Discard"
+            variant="dangerText"
+            size="large"
+            onPress={() => setOpenDialog('discard')}
+            style={styles.discard}
+          />
           <Button
             label="Save"
             icon="check"

@@ -13,7 +13,12 @@ interface RideTextFieldsProps {
 export function RideTextFields({ control, ride }: RideTextFieldsProps): ReactElement {
   return (
     <>
-      <TextField control={control} name="title" label="Title" placeholder={getDefaultRideTitle(ride.startedAt)} />
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder={getDefaultRideTitle(ride.startedAt)}
+      />
       <TextField control={control} name="note" label="Note" placeholder="Add a note" multiline />
     </>
   );

@@ -31,7 +31,12 @@ export function TrackCard({ rideId }: { rideId: string }): ReactElement {
           style={StyleSheet.absoluteFill}
         >
           <View style={styles.expandIcon}>
-            <IconCircle name="arrow-expand" diameter={32} color="onSurfaceVariant" backgroundColor="surfaceVariant" />
+            <IconCircle
+              name="arrow-expand"
+              diameter={32}
+              color="onSurfaceVariant"
+              backgroundColor="surfaceVariant"
+            />
           </View>
         </Touchable>
       )}

@@ -19,7 +19,12 @@ interface TrackMapProps {
 /** Fills its parent with a map of a recorded track. */
 export function TrackMap({ samples, isInteractive = false }: TrackMapProps): ReactElement {
   const lines = useMemo(
-    () => splitSegments(samples).map((points): MapLine => ({ points, color: 'routeLine', width: TRACK_WIDTH })),
+    () =>
+      splitSegments(samples).map((points): MapLine => ({
+        points,
+        color: 'routeLine',
+        width: TRACK_WIDTH,
+      })),
     [samples],
   );
 

@@ -7,8 +7,16 @@ export function DisplaySection(): ReactElement {
   return (
     <Section title="Display">
       <Card>
-        <SettingChoice settingKey="theme" label="Theme" labelsByValue={{ light: 'Light', dark: 'Dark', system: 'System' }} />
-        <SettingChoice settingKey="units" label="Distance unit" labelsByValue={{ metric: 'Kilometres', imperial: 'Miles' }} />
+        <SettingChoice
+          settingKey="theme"
+          label="Theme"
+          labelsByValue={{ light: 'Light', dark: 'Dark', system: 'System' }}
+        />
+        <SettingChoice
+          settingKey="units"
+          label="Distance unit"
+          labelsByValue={{ metric: 'Kilometres', imperial: 'Miles' }}
+        />
       </Card>
     </Section>
   );

@@ -15,7 +15,12 @@ export function FuelUnitsSection(): ReactElement {
         <SettingChoice
           settingKey="consumptionUnit"
           label="Consumption unit"
-          labelsByValue={{ litresPer100Km: 'L/100 km', kmPerLitre: 'km/L', usMpg: 'US mpg', ukMpg: 'UK mpg' }}
+          labelsByValue={{
+            litresPer100Km: 'L/100 km',
+            kmPerLitre: 'km/L',
+            usMpg: 'US mpg',
+            ukMpg: 'UK mpg',
+          }}
         />
       </Card>
     </Section>

@@ -30,7 +30,11 @@ export function PrivacySection(): ReactElement {
   return (
     <Section title="Privacy">
       <ListCard>
-        <SettingSwitch settingKey="showsMapTiles" title="Map tiles" description="When off, lines are drawn on a plain background" />
+        <SettingSwitch
+          settingKey="showsMapTiles"
+          title="Map tiles"
+          description="When off, lines are drawn on a plain background"
+        />
       </ListCard>
       <Card>
         {PRIVACY_STATEMENT.map(({ title, text }) => (

@@ -59,7 +59,11 @@ export function RidingSection(): ReactElement {
             <Divider />
           </>
         )}
-        <SettingSwitch settingKey="dimming" title="Dim between turns" description="Saves battery while navigating" />
+        <SettingSwitch
+          settingKey="dimming"
+          title="Dim between turns"
+          description="Saves battery while navigating"
+        />
       </ListCard>
     </Section>
   );

@@ -21,7 +21,10 @@ export function SettingChoice<Key extends ChoiceKey>({
   return (
     <SegmentedControl<string>
       label={label}
-      options={Object.entries<string>(labelsByValue).map(([value, text]) => ({ value, label: text }))}
+      options={Object.entries<string>(labelsByValue).map(([value, text]) => ({
+        value,
+        label: text,
+      }))}
       value={useSetting(settingKey)}
       onChange={(value) => updateSettings({ [settingKey]: value })}
     />
@@ -37,6 +40,10 @@ interface SettingSwitchProps {
 export function SettingSwitch({ settingKey, ...textProps }: SettingSwitchProps): ReactElement {
   const updateSettings = useUpdateSettings();
   return (
-    <SwitchRow {...textProps} value={useSetting(settingKey)} onChange={(value) => updateSettings({ [settingKey]: value })} />
+    <SwitchRow
+      {...textProps}
+      value={useSetting(settingKey)}
+      onChange={(value) => updateSettings({ [settingKey]: value })}
+    />
   );
 }

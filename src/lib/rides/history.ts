@@ -21,7 +21,10 @@ export type HistoryItem =
   | { kind: 'ride'; key: string; ride: HistoryRide };
 
 /** Puts a month header before each ride whose local month differs from the previous ride's. */
-export function createHistoryItems(rides: HistoryRide[], monthTotals: MonthTotals[]): HistoryItem[] {
+export function createHistoryItems(
+  rides: HistoryRide[],
+  monthTotals: MonthTotals[],
+): HistoryItem[] {
   const items: HistoryItem[] = [];
   let totals: MonthTotals | undefined;
   for (const ride of rides) {

@@ -3,7 +3,14 @@ import { createProfiles } from './profiles';
 
 function buildSample(northM, timeS, overrides = {}) {
   const position = movePosition({ lat: 47, lon: 11 }, 0, northM);
-  return { ...position, segment: 0, timestampMs: timeS * 1000, speedMps: null, altitudeM: null, ...overrides };
+  return {
+    ...position,
+    segment: 0,
+    timestampMs: timeS * 1000,
+    speedMps: null,
+    altitudeM: null,
+    ...overrides,
+  };
 }
 
 test('speed is derived from positions when the GPS gave none', () => {
@@ -26,5 +33,8 @@ test('a track without altitudes has no elevation profile', () => {
 });
 
 test('a track without movement has no profiles', () => {
-  expect(createProfiles([buildSample(0, 0, { altitudeM: 600 })])).toEqual({ speeds: [], elevations: [] });
+  expect(createProfiles([buildSample(0, 0, { altitudeM: 600 })])).toEqual({
+    speeds: [],
+    elevations: [],
+  });
 });

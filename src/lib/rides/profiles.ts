@@ -50,5 +50,8 @@ export function createProfiles(samples: readonly TrackSample[]): {
   });
 
   if (distanceM === 0) return { speeds: [], elevations: [] };
-  return { speeds: averageInBuckets(speeds, distanceM), elevations: averageInBuckets(elevations, distanceM) };
+  return {
+    speeds: averageInBuckets(speeds, distanceM),
+    elevations: averageInBuckets(elevations, distanceM),
+  };
 }

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { RideLifecycle } from '@/components/ride/RideLifecycle';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 
 export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
 
@@ -9,7 +9,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactElement {
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const animation = useIsMotionReduced() ? 'none' : 'default';
   return (
     <>
       <Stack screenOptions={{ headerShown: false, animation }}>

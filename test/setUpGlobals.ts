@@ -7,3 +7,9 @@ Object.defineProperty(globalThis, 'TextDecoder', {
   configurable: true,
 });
 jest.requireActual('@/adapters/installTextDecoder');
+
+// Without insets, which a phone supplies, the provider renders no children.
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);

@@ -55,7 +55,8 @@ const INITIAL_SCHEMA = `
     timestampMs INTEGER NOT NULL,
     lat REAL NOT NULL,
     lon REAL NOT NULL,
-    accuracyM REAL NOT NULL,
+    -- NUMERIC stores whole metres in one byte, where REAL takes eight.
+    accuracyM NUMERIC NOT NULL,
     speedMps REAL,
     altitudeM REAL,
     PRIMARY KEY (rideKey, seq)

@@ -1,6 +1,23 @@
 import simplify from 'simplify-js';
 import type { LatLon } from '@/lib/models';
-import { getBounds, projectPosition } from './projection';
+import { getBounds, type Point, projectPosition } from './projection';
+
+/** On a zigzag, simplify-js recurses once a point and takes quadratic time, so it gets slices. */
+const SLICE_LENGTH = 1000;
+
+/** Returns those of `points` that keep the line within `tolerance` of the original. */
+export function simplifyPoints<LinePoint extends Point>(
+  points: readonly LinePoint[],
+  tolerance: number,
+): LinePoint[] {
+  const keptPoints = points.slice(0, 1);
+  for (let startIndex = 0; startIndex < points.length - 1; startIndex += SLICE_LENGTH) {
+    const slice = points.slice(startIndex, startIndex + SLICE_LENGTH + 1);
+    // simplify-js returns the objects that it was given, which its types do not express.
+    keptPoints.push(...(simplify(slice, tolerance).slice(1) as LinePoint[]));
+  }
+  return keptPoints;
+}
 
 /**
  * Returns the positions needed to draw a line `resolution` points across with an error of at most
@@ -13,6 +30,5 @@ export function simplifyLine(positions: readonly LatLon[], resolution: number): 
   });
   const { minX, minY, maxX, maxY } = getBounds(points);
   const tolerance = Math.max(maxX - minX, maxY - minY) / resolution;
-  // simplify-js returns the objects that it was given, which its types do not express.
-  return (simplify(points, tolerance) as typeof points).map((point) => point.position);
+  return simplifyPoints(points, tolerance).map((point) => point.position);
 }

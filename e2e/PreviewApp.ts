@@ -52,6 +52,9 @@ export class PreviewApp {
 
   /** Rides for `durationS` simulated seconds, delivered as one batch. */
   async ride(speedMps: number, durationS: number) {
+    await this.page.waitForFunction(
+      () => devControls.services.rideRecorder.store.getState().updateMode,
+    );
     await this.simulate({ speedMps });
     await this.page.evaluate((seconds) => devControls.gps.advance(seconds), durationS);
   }

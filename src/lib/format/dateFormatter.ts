@@ -3,7 +3,7 @@ import type { Locale } from './locale';
 
 const DATE_STYLES = {
   /** 08:52 */
-  time: { hour: 'numeric', minute: '2-digit' },
+  time: { minute: '2-digit' },
   /** 9 Jan */
   day: { day: 'numeric', month: 'short' },
   /** 9 Jan 2027 */
@@ -29,13 +29,16 @@ export interface DateFormatter {
 
 export function createDateFormatter(locale: Locale): DateFormatter {
   const formatsByStyle: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+  const clockOptions = locale.uses24HourClock
+    ? ({ hour: '2-digit', hourCycle: 'h23' } as const)
+    : ({ hour: 'numeric', hourCycle: 'h12' } as const);
 
   return {
     formatDate(isoText, style) {
       formatsByStyle[style] ??= new Intl.DateTimeFormat(locale.languageTag, {
         ...DATE_STYLES[style],
         timeZone: 'UTC',
-        hourCycle: locale.uses24HourClock ? 'h23' : 'h12',
+        ...(style === 'time' && clockOptions),
       });
       return formatsByStyle[style].format(parseWallClock(isoText));
     },

@@ -42,17 +42,18 @@ export function BackupExport(): ReactElement {
           icon="information-outline"
           title="Check that the file arrived"
           message="Waywiser cannot tell whether it was saved. It is only a backup once it is somewhere other than this phone. Anyone with the file can see where you have ridden."
-        />
+        >
+          <Button
+            label="Share again"
+            icon="share-variant-outline"
+            variant="outlined"
+            isBusy={share.isPending}
+            onPress={() => share.run(backup)}
+          />
+        </Notice>
         <CountTable columns={[{ title: 'In the file', counts: backup.counts }]} />
       </ScreenContent>
       <ScreenFooter>
-        <Button
-          label="Share again"
-          icon="share-variant-outline"
-          variant="tonal"
-          isBusy={share.isPending}
-          onPress={() => share.run(backup)}
-        />
         <Button label="Done" size="large" onPress={goBack} />
       </ScreenFooter>
     </>

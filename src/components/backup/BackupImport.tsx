@@ -33,7 +33,7 @@ function BackupMerge({ preview }: { preview: BackupPreview }): ReactElement {
     return (
       <ImportProgress
         title="Importing the backup"
-        message="Keep Waywiser open. If you cancel, nothing changes."
+        message="Keep Waywiser open until this finishes. If you cancel, your data stays as it was."
         icon="tray-arrow-down"
         fraction={fraction}
         onCancel={cancel}

@@ -48,7 +48,10 @@ export function CountTable({ columns }: CountTableProps): ReactElement {
   );
   const cellStyles = columns.map(({ counts }) => {
     const digitCount = formatNumber(Math.max(...Object.values(counts))).length;
-    return [styles.cell, { minWidth: Math.max(MIN_COLUMN_WIDTH, digitCount * DIGIT_WIDTH) }];
+    return [
+      styles.cell,
+      { minWidth: Math.max(MIN_COLUMN_WIDTH, digitCount * DIGIT_WIDTH + spacing.sm) },
+    ];
   });
 
   function describeRow(collection: Collection): string {

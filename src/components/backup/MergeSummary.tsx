@@ -16,17 +16,6 @@ export function MergeSummary({ plan, isComplete = false }: MergeSummaryProps): R
   const verb = isComplete ? 'was' : 'will be';
   return (
     <>
-      <CountTable
-        columns={[
-          { title: isComplete ? 'Added' : 'New', counts: plan.newCounts },
-          { title: 'Skipped', counts: plan.skippedCounts },
-        ]}
-      />
-      {sumCounts(plan.skippedCounts) > 0 && (
-        <AppText variant="secondary">
-          Skipped items are already in Waywiser, and stay as they are.
-        </AppText>
-      )}
       {plan.renames.map(({ backupName, newName }) => (
         <Notice
           key={newName}
@@ -35,6 +24,15 @@ export function MergeSummary({ plan, isComplete = false }: MergeSummaryProps): R
           message="Another vehicle already has that name."
         />
       ))}
+      <CountTable
+        columns={[
+          { title: isComplete ? 'Added' : 'New', counts: plan.newCounts },
+          { title: 'Skipped', counts: plan.skippedCounts },
+        ]}
+      />
+      {sumCounts(plan.skippedCounts) > 0 && (
+        <AppText variant="secondary">Skipped items are already in Waywiser.</AppText>
+      )}
       {plan.restoresSettings && (
         <Notice
           icon="cog-outline"

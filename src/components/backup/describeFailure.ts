@@ -8,5 +8,5 @@ export function describeFailure(formatter: NumberFormatter, error: Error): strin
     return 'Your data has not changed. Check your free storage and try again.';
   }
   const missingMb = formatter.formatNumber(Math.ceil(error.missingBytes / BYTES_PER_MB));
-  return `There is not enough storage. Free up at least ${missingMb} MB and try again.`;
+  return `There is not enough storage. Free up at least ${missingMb}\u00a0MB and try again.`;
 }

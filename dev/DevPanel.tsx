@@ -20,6 +20,7 @@ const CHOICES: Choice[] = [
     key: 'speedMps',
     valuesByLabel: { 'Stand still': 0, '18 km/h': 5, '54 km/h': 15, '108 km/h': 30 },
   },
+  { title: 'Open route', key: 'isLeavingCourse', valuesByLabel: { Follow: false, Leave: true } },
   { title: 'Signal', key: 'hasSignal', valuesByLabel: { Good: true, Lost: false } },
   { title: 'Time scale', key: 'timeScale', valuesByLabel: { '1×': 1, '5×': 5, '30×': 30 } },
   {

@@ -16,6 +16,7 @@ import { SvgMapView } from '@/components/map/SvgMapView';
 import { createServices } from '@/services/createServices';
 import { createDevControls } from './devControls';
 import { DevFrame } from './DevFrame';
+import { followOpenRoute } from './simulation/followOpenRoute';
 import { createSimulatedGps } from './simulation/simulatedGps';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { createBrowserFiles } from './standIns/browserFiles';
@@ -42,6 +43,8 @@ const viewAdapters = {
   MapRenderer: SvgMapView,
   DatePicker: isBrowser ? BrowserDatePicker : NativeDatePicker,
 };
+
+followOpenRoute(services, gps);
 
 const devControls = createDevControls(services, gps);
 // Playwright drives the same controls as the panel.

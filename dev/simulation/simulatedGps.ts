@@ -7,14 +7,13 @@ import type {
   LocationAdapter,
   LocationUpdateMode,
 } from '@/adapters/types';
-import type { Fix } from '@/lib/models';
+import type { Fix, Route } from '@/lib/models';
 import { measureLine } from '@/lib/navigation/measuredLine';
 import { MS_PER_SECOND } from '@/lib/time';
 import { generateCourse } from './generateCourse';
-import { getCourseFix } from './getCourseFix';
+import { type Course, moveRider, type SimulatedRider } from './moveRider';
 
-export interface Simulation {
-  speedMps: number;
+export interface Simulation extends SimulatedRider {
   hasSignal: boolean;
   /** Simulated seconds per real second; 0 leaves time to `advance`. */
   timeScale: number;
@@ -22,7 +21,8 @@ export interface Simulation {
   updateMode: LocationUpdateMode;
   /** How far the simulated clock is ahead of the real one. */
   clockOffsetMs: number;
-  courseDistanceM: number;
+  /** The route that `courseDistanceM` is measured along; null for the built-in loop. */
+  routeId: string | null;
 }
 
 export interface SimulatedGps {
@@ -30,9 +30,13 @@ export interface SimulatedGps {
   store: StoreApi<Simulation>;
   location: LocationAdapter;
   getNowMs(): number;
+  /** Moves the rider to the start of `route`, unless on it already. Null selects the loop. */
+  setRoute(route: Route | null): void;
   /** Skips ahead, and resolves once the fixes of those seconds are stored. */
   advance(durationS: number): Promise<void>;
 }
+
+const COURSE_START = { courseDistanceM: 0, detourDistanceM: 0, isLeavingCourse: false };
 
 const INITIAL_SIMULATION: Simulation = {
   speedMps: 15,
@@ -41,14 +45,16 @@ const INITIAL_SIMULATION: Simulation = {
   access: 'granted',
   updateMode: 'background',
   clockOffsetMs: 0,
-  courseDistanceM: 0,
+  ...COURSE_START,
+  routeId: null,
 };
 
 const COURSE_LENGTH_M = 12_000;
 const TICK_INTERVAL_MS = 100;
 
 export function createSimulatedGps(): SimulatedGps {
-  const course = measureLine(generateCourse(1, COURSE_LENGTH_M));
+  const loop = { line: measureLine(generateCourse(1, COURSE_LENGTH_M)), isLoop: true };
+  let course: Course = loop;
   const store = createStore(
     persist(() => INITIAL_SIMULATION, {
       name: 'waywiser-dev.simulation',
@@ -66,16 +72,23 @@ export function createSimulatedGps(): SimulatedGps {
   /** Moves the clock on by `skippedMs`, and delivers one fix for each second that has passed. */
   async function deliverFixes(skippedMs: number): Promise<void> {
     store.setState(({ clockOffsetMs }) => ({ clockOffsetMs: clockOffsetMs + skippedMs }));
-    const { speedMps, hasSignal, access } = store.getState();
-    let { courseDistanceM } = store.getState();
+    let simulation = store.getState();
     const fixes: Fix[] = [];
     while (handleFixes && lastFixAtMs + MS_PER_SECOND <= getNowMs()) {
       lastFixAtMs += MS_PER_SECOND;
-      courseDistanceM = (courseDistanceM + speedMps) % course.lengthM;
-      fixes.push(getCourseFix(course, courseDistanceM, speedMps, lastFixAtMs));
+      const { position, fix } = moveRider(course, simulation, lastFixAtMs);
+      simulation = { ...simulation, ...position };
+      fixes.push(fix);
     }
-    store.setState({ courseDistanceM });
+    store.setState(simulation);
+    const { hasSignal, access } = simulation;
     if (fixes.length > 0 && hasSignal && access === 'granted') await handleFixes?.(fixes);
+  }
+
+  function setRoute(route: Route | null): void {
+    course = route ? { line: measureLine(route.points), isLoop: false } : loop;
+    const routeId = route?.id ?? null;
+    if (routeId !== store.getState().routeId) store.setState({ ...COURSE_START, routeId });
   }
 
   function tick(): void {
@@ -90,6 +103,7 @@ export function createSimulatedGps(): SimulatedGps {
   return {
     store,
     getNowMs,
+    setRoute,
     advance: (durationS) => deliverFixes(durationS * MS_PER_SECOND),
     location: {
       getAccess: async () => store.getState().access,

@@ -1,80 +1,90 @@
-import { type ReactElement, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
-import ReactNativeMap, { type Camera as NativeCamera, Marker, Polyline } from 'react-native-maps';
-import type { MapRendererProps } from '@/adapters/mapTypes';
+import { memo, type ReactElement, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import ReactNativeMap, { type MapViewProps, Marker, Polyline } from 'react-native-maps';
+import type { MapLine, MapRendererProps } from '@/adapters/mapTypes';
 import { MarkerSymbol } from '@/components/map/MarkerSymbol';
+import { useCameraController } from '@/components/map/useCameraController';
+import { spacing } from '@/constants/theme';
 import { useColors, useColorSchemeName } from '@/hooks/useColors';
-import { RADIANS_PER_DEGREE } from '@/lib/geo/distance';
-import { type Camera, getMetresPerPoint, type Size } from '@/lib/geo/projection';
-import type { LatLon } from '@/lib/models';
+import { toCoordinate, toNativeCamera } from './nativeCamera';
+import { useNativeCamera } from './useNativeCamera';
 
-/** Half of the vertical field of view of Apple's map camera. */
-const APPLE_HALF_FIELD_OF_VIEW_DEG = 15;
+/** Room for Apple's logo, which sits above its "Legal" link. */
+const APPLE_LEGAL_LABEL_HEIGHT = 16;
 
-function toCoordinate({ lat, lon }: LatLon): NativeCamera['center'] {
-  return { latitude: lat, longitude: lon };
-}
+const GOOGLE_LOGO_WIDTH = 80;
 
-/** Google reads only `zoom` and Apple only `altitude`, so both describe the same view. */
-function toNativeCamera(camera: Camera, size: Size): NativeCamera {
-  const halfHeightM = (getMetresPerPoint(camera) * size.height) / 2;
+const NativeLine = memo(function NativeLine({ points, color, width }: MapLine) {
+  const strokeColor = useColors()[color];
+  return (
+    <Polyline
+      coordinates={points.map(toCoordinate)}
+      strokeColor={strokeColor}
+      strokeWidth={width}
+    />
+  );
+});
+
+/** Moves the provider's logo and legal link, which must stay visible, into the viewport. */
+function getAttributionProps({ size, viewport }: MapRendererProps): MapViewProps {
+  if (!viewport) return {};
+  const left = viewport.x;
+  const bottom = size.height - viewport.y - viewport.height + spacing.xs;
+  if (Platform.OS === 'android') {
+    // Google centres the camera within the padding, so that is equal on opposite sides.
+    const sidePadding = Math.min(left, (size.width - GOOGLE_LOGO_WIDTH) / 2);
+    return { mapPadding: { left: sidePadding, right: sidePadding, top: bottom, bottom } };
+  }
   return {
-    center: toCoordinate(camera.center),
-    heading: camera.headingDeg,
-    pitch: 0,
-    zoom: camera.zoom,
-    altitude: halfHeightM / Math.tan(APPLE_HALF_FIELD_OF_VIEW_DEG * RADIANS_PER_DEGREE),
+    legalLabelInsets: { left, bottom, top: 0, right: 0 },
+    appleLogoInsets: { left, bottom: bottom + APPLE_LEGAL_LABEL_HEIGHT, top: 0, right: 0 },
   };
 }
 
 /** Draws with Apple Maps or Google Maps. */
-export function NativeMapView({
-  ref,
-  size,
-  initialCamera,
-  lines,
-  markers,
-  isInteractive,
-  onTilesLoaded,
-}: MapRendererProps & { onTilesLoaded?(): void }): ReactElement {
-  const colors = useColors();
+export function NativeMapView(props: MapRendererProps & { onTilesLoaded?(): void }): ReactElement {
+  const { size, lines, markers, isInteractive, onTilesLoaded } = props;
   const colorSchemeName = useColorSchemeName();
   const mapRef = useRef<ReactNativeMap>(null);
-
-  useImperativeHandle(ref, () => ({
-    setCamera: (camera) => mapRef.current?.setCamera(toNativeCamera(camera, size)),
-  }));
+  const controller = useCameraController(props);
+  const { touchHandlers, mapHandlers } = useNativeCamera(mapRef, controller, props);
+  // Android throws if padding is set before the map exists; each theme has a map of its own.
+  const [readySchemeName, setReadySchemeName] = useState<string | null>(null);
 
   return (
-    <ReactNativeMap
-      // Android reads userInterfaceStyle only when the map is created.
-      key={colorSchemeName}
-      ref={mapRef}
+    <View
+      testID="nativeMapFrame"
       style={StyleSheet.absoluteFill}
-      userInterfaceStyle={colorSchemeName}
-      initialCamera={toNativeCamera(initialCamera, size)}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      showsCompass={false}
-      moveOnMarkerPress={false}
-      onMapLoaded={onTilesLoaded}
+      {...(isInteractive && touchHandlers)}
     >
-      {lines.map((line, index) => (
-        <Polyline
-          key={index}
-          coordinates={line.points.map(toCoordinate)}
-          strokeColor={colors[line.color]}
-          strokeWidth={line.width}
-        />
-      ))}
-      {markers.map(({ kind, position }) => (
-        <Marker key={kind} coordinate={toCoordinate(position)} anchor={{ x: 0.5, y: 0.5 }}>
-          <MarkerSymbol kind={kind} />
-        </Marker>
-      ))}
-    </ReactNativeMap>
+      <ReactNativeMap
+        // Android reads userInterfaceStyle only when the map is created.
+        key={colorSchemeName}
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        userInterfaceStyle={colorSchemeName}
+        initialCamera={toNativeCamera(controller.viewStore.getState(), size)}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        showsCompass={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setReadySchemeName(colorSchemeName)}
+        onMapLoaded={onTilesLoaded}
+        {...(readySchemeName === colorSchemeName && getAttributionProps(props))}
+        {...(isInteractive && mapHandlers)}
+      >
+        {lines.map((line, index) => (
+          <NativeLine key={index} {...line} />
+        ))}
+        {markers.map(({ kind, position }) => (
+          <Marker key={kind} coordinate={toCoordinate(position)} anchor={{ x: 0.5, y: 0.5 }}>
+            <MarkerSymbol kind={kind} />
+          </Marker>
+        ))}
+      </ReactNativeMap>
+    </View>
   );
 }

@@ -23,6 +23,8 @@ export function PhoneMapRenderer({ ref, ...props }: MapRendererProps): ReactElem
     <>
       <NativeMapView
         {...props}
+        isInteractive={false}
+        onCameraChange={undefined}
         onTilesLoaded={() => updateSettings({ hasNativeMapLoaded: true })}
       />
       <SvgMapView ref={ref} {...props} />

@@ -5,7 +5,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useViewAdapters } from '@/hooks/useServices';
 import type { Camera, Size } from '@/lib/geo/projection';
 
-interface MapViewProps extends Pick<MapRendererProps, 'lines' | 'markers' | 'isInteractive'> {
+interface MapViewProps extends Omit<MapRendererProps, 'size' | 'initialCamera'> {
   getInitialCamera(size: Size): Camera;
 }
 
@@ -14,7 +14,7 @@ export function MapView({ getInitialCamera, ...rendererProps }: MapViewProps): R
   const { MapRenderer } = useViewAdapters();
   const { size, onLayout } = useLayoutSize();
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
+    <View testID="mapView" style={StyleSheet.absoluteFill} onLayout={onLayout}>
       {size && (
         <MapRenderer
           key={`${size.width}×${size.height}`}

@@ -1,9 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
+import { memo, type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import type { StoreApi } from 'zustand';
-import type { MapRendererProps } from '@/adapters/mapTypes';
+import type { MapLine, MapRendererProps } from '@/adapters/mapTypes';
 import { useColors } from '@/hooks/useColors';
 import type { Camera } from '@/lib/geo/projection';
 import { toSvgPath } from '@/lib/geo/svgPath';
@@ -15,6 +15,25 @@ interface SvgMapLayerProps extends Pick<MapRendererProps, 'size' | 'lines' | 'ma
   cameraStore: StoreApi<Camera>;
 }
 
+const SvgLine = memo(function SvgLine({
+  points,
+  color,
+  width,
+  anchor,
+  size,
+}: MapLine & Pick<SvgMapLayerProps, 'anchor' | 'size'>) {
+  return (
+    <Path
+      d={toSvgPath(getLayerRuns(points, anchor, size))}
+      fill="none"
+      stroke={useColors()[color]}
+      strokeWidth={width}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+});
+
 /** Draws the map once for `anchor`, and follows `cameraStore` with a transform and no render. */
 export function SvgMapLayer({
   anchor,
@@ -23,7 +42,6 @@ export function SvgMapLayer({
   lines,
   markers,
 }: SvgMapLayerProps): ReactElement {
-  const colors = useColors();
   const layerTransform = useSharedValue(getLayerTransform(anchor, cameraStore.getState()));
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y, rotationDeg, scale } = layerTransform.get();
@@ -46,15 +64,7 @@ export function SvgMapLayer({
         viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
       >
         {lines.map((line, index) => (
-          <Path
-            key={index}
-            d={toSvgPath(getLayerRuns(line.points, anchor, size))}
-            fill="none"
-            stroke={colors[line.color]}
-            strokeWidth={line.width}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
+          <SvgLine key={index} anchor={anchor} size={size} {...line} />
         ))}
       </Svg>
       {markers.map(({ kind, position }) => {

@@ -1,33 +1,24 @@
-import { type ReactElement, useEffect, useImperativeHandle, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { createStore } from 'zustand';
 import type { MapRendererProps } from '@/adapters/mapTypes';
 import { useColors } from '@/hooks/useColors';
 import { type Camera, panCamera } from '@/lib/geo/projection';
 import { canReuseLayer } from '@/lib/map/mapLayer';
+import { zoomCamera } from '@/lib/map/zoomCamera';
 import { DotGrid } from './DotGrid';
 import { ScaleBar } from './ScaleBar';
 import { SvgMapLayer } from './SvgMapLayer';
-
-/** From a continent down to a single junction. */
-const MIN_ZOOM = 3;
-const MAX_ZOOM = 19;
+import { useCameraController } from './useCameraController';
 
 /** Draws lines on a plain background, wherever map tiles cannot be had. */
-export function SvgMapView({
-  ref,
-  size,
-  initialCamera,
-  lines,
-  markers,
-  isInteractive,
-  onGesture,
-}: MapRendererProps): ReactElement {
-  const [cameraStore] = useState(() => createStore(() => initialCamera));
-  const [anchor, setAnchor] = useState(initialCamera);
+export function SvgMapView(props: MapRendererProps): ReactElement {
+  const { size, lines, markers, isInteractive, viewport, onGesture } = props;
+  const colors = useColors();
+  const controller = useCameraController(props);
+  const cameraStore = controller.viewStore;
+  const [anchor, setAnchor] = useState(cameraStore.getState);
 
-  useImperativeHandle(ref, () => ({ setCamera: (camera) => cameraStore.setState(camera) }));
   useEffect(
     () =>
       cameraStore.subscribe((camera) => {
@@ -37,11 +28,12 @@ export function SvgMapView({
   );
 
   function applyGesture(camera: Camera): void {
-    cameraStore.setState(camera);
-    onGesture?.(camera);
+    controller.setViewCamera(camera);
+    onGesture?.();
   }
 
   const pan = Gesture.Pan()
+    .withTestId('mapPan')
     .enabled(isInteractive)
     .runOnJS(true)
     .averageTouches(true)
@@ -49,24 +41,25 @@ export function SvgMapView({
       applyGesture(panCamera(cameraStore.getState(), { x: changeX, y: changeY })),
     );
   const pinch = Gesture.Pinch()
+    .withTestId('mapPinch')
     .enabled(isInteractive)
     .runOnJS(true)
-    .onChange(({ scaleChange }) => {
-      const camera = cameraStore.getState();
-      const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, camera.zoom + Math.log2(scaleChange)));
-      applyGesture({ ...camera, zoom });
-    });
+    .onChange(({ scaleChange }) =>
+      applyGesture(zoomCamera(cameraStore.getState(), Math.log2(scaleChange))),
+    );
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
-      <View style={[styles.map, { backgroundColor: useColors().surface }]}>
+      <View
+        style={[styles.map, { backgroundColor: viewport ? colors.background : colors.surface }]}
+      >
         <DotGrid {...size} />
         {/* A new layer mounts with its own transform, so the two change in the same frame. */}
         <SvgMapLayer
           key={JSON.stringify(anchor)}
           {...{ anchor, cameraStore, size, lines, markers }}
         />
-        <ScaleBar camera={anchor} />
+        {!viewport && <ScaleBar camera={anchor} />}
       </View>
     </GestureDetector>
   );

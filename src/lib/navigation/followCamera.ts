@@ -1,5 +1,4 @@
 import { getBearingDeg } from '@/lib/geo/distance';
-import type { Camera } from '@/lib/geo/projection';
 import type { CameraTransition } from './interpolateCamera';
 import type { RouteMatch } from './matchPosition';
 import { getPositionAt, type MeasuredLine } from './measuredLine';
@@ -16,11 +15,12 @@ const SNAP_DISTANCE_M = 15;
 /** The direction of a route's start is measured over this distance. */
 const START_BASELINE_M = 20;
 
-/** Returns the camera that is shown until the first fix: the route's start, facing along it. */
-export function getStartCamera(line: MeasuredLine): Camera {
+/** Until the first fix, the camera shows the route's start, facing along it. */
+export function getStartTransition(line: MeasuredLine): CameraTransition {
   const center = line.points[0];
   const headingDeg = getBearingDeg(center, getPositionAt(line, START_BASELINE_M));
-  return { center, zoom: STANDSTILL_ZOOM, headingDeg };
+  const camera = { center, zoom: STANDSTILL_ZOOM, headingDeg };
+  return { camera, durationMs: FOLLOW_DURATION_MS, speedMps: 0 };
 }
 
 /** Until the rider has a heading, the map faces along the route. */

@@ -1,9 +1,12 @@
-import { movePosition, wrapDegrees } from '@/lib/geo/distance';
+import { getDistanceM, movePosition, wrapDegrees } from '@/lib/geo/distance';
 import type { Camera } from '@/lib/geo/projection';
 import { MS_PER_SECOND } from '@/lib/time';
 
 /** Covers one missed fix. Any longer, the camera would run on after the signal is lost. */
 const MAX_EXTRAPOLATION_MS = 1500;
+
+/** A stationary receiver wanders by about this much from fix to fix. */
+const STANDSTILL_DRIFT_M = 3;
 
 export interface CameraTransition {
   camera: Camera;
@@ -15,6 +18,16 @@ export interface CameraTransition {
 /** Returns the time after which `interpolateCamera` no longer changes. */
 export function getMotionDurationMs({ durationMs, speedMps }: CameraTransition): number {
   return durationMs + (speedMps > 0 ? MAX_EXTRAPOLATION_MS : 0);
+}
+
+/** Returns whether `transition` would only follow GPS drift at a standstill. */
+export function isNegligible(from: Camera, { camera, speedMps }: CameraTransition): boolean {
+  return (
+    speedMps === 0 &&
+    camera.zoom === from.zoom &&
+    camera.headingDeg === from.headingDeg &&
+    getDistanceM(from.center, camera.center) < STANDSTILL_DRIFT_M
+  );
 }
 
 function interpolateAngle(fromDeg: number, toDeg: number, fraction: number): number {

@@ -1,0 +1,109 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MapHandle } from '@/adapters/mapTypes';
+import { RecordingNotices } from '@/components/ride/RecordingNotices';
+import { spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useRouteNavigator } from '@/hooks/useRouteNavigator';
+import { zoomCamera } from '@/lib/map/zoomCamera';
+import type { Route } from '@/lib/models';
+import { MapControls } from './MapControls';
+import { NavigationMap } from './NavigationMap';
+import { RidePanel } from './RidePanel';
+import { TurnBanner } from './TurnBanner';
+
+/** Below either size, in points, margins shrink to leave room for the map. */
+const MIN_REGULAR_WIDTH = 380;
+const MIN_REGULAR_HEIGHT = 700;
+/** The narrowest panel that fits three live figures at their longest. */
+const SIDE_COLUMN_WIDTH = 336;
+const ZOOM_DURATION_MS = 250;
+
+interface NavigationViewProps {
+  route: Route;
+  isReversed: boolean;
+}
+
+/** The full-screen map, under a banner and a panel: above and below it, or in a side column. */
+export function NavigationView({ route, isReversed }: NavigationViewProps): ReactElement {
+  const navigator = useRouteNavigator(route, isReversed);
+  const mapRef = useRef<MapHandle>(null);
+  const [visibleArea, setVisibleArea] = useState<LayoutRectangle | null>(null);
+  const insets = useSafeAreaInsets();
+  const { size, onLayout } = useLayoutSize();
+  const frame = useSafeAreaFrame();
+  const { width, height } = size ?? frame;
+  const isLandscape = width > height;
+  const isCompact = width < MIN_REGULAR_WIDTH || height < MIN_REGULAR_HEIGHT;
+  const margin = isCompact ? spacing.sm : spacing.lg;
+
+  const banner = <TurnBanner navigator={navigator} routeName={route.name} />;
+  const panel = <RidePanel navigator={navigator} isCompact={isCompact} />;
+
+  function zoomBy(levelCount: number): void {
+    const map = mapRef.current;
+    if (map === null) return;
+    navigator.suspendFollowing();
+    const camera = zoomCamera(map.getCamera(), levelCount);
+    map.animateCamera({ camera, durationMs: ZOOM_DURATION_MS, speedMps: 0 });
+  }
+
+  /** Observes each touch on the screen, and leaves it to the control under it. */
+  function observeTouch(): boolean {
+    navigator.handleTouch();
+    return false;
+  }
+
+  return (
+    <View
+      testID="navigationView"
+      onLayout={onLayout}
+      onStartShouldSetResponderCapture={observeTouch}
+      style={[styles.screen, { backgroundColor: useColors().background }]}
+    >
+      {visibleArea && (
+        <NavigationMap mapRef={mapRef} navigator={navigator} visibleArea={visibleArea} />
+      )}
+      <View
+        style={[
+          styles.overlay,
+          {
+            flexDirection: isLandscape ? 'row' : 'column',
+            gap: isCompact ? spacing.sm : spacing.md,
+            paddingTop: Math.max(insets.top, margin),
+            paddingBottom: Math.max(insets.bottom, margin),
+            paddingLeft: Math.max(insets.left, margin),
+            paddingRight: Math.max(insets.right, margin),
+          },
+        ]}
+      >
+        <View style={isLandscape && styles.sideColumn}>
+          {banner}
+          {isLandscape && panel}
+        </View>
+        <View
+          testID="mapArea"
+          style={styles.mapArea}
+          onLayout={(event) => setVisibleArea(event.nativeEvent.layout)}
+        >
+          <RecordingNotices />
+          <MapControls navigator={navigator} onZoom={zoomBy} />
+        </View>
+        {!isLandscape && panel}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  sideColumn: {
+    width: SIDE_COLUMN_WIDTH,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  mapArea: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+});

@@ -17,7 +17,7 @@ test('an imported and renamed route survives a restart', async ({ app }) => {
 });
 
 test('the GPX export of an imported ride is recognised as that ride', async ({ app, page }) => {
-  await app.open('/settings', 'typical');
+  await app.open('/settings', 'realistic');
   await app.pickFiles(/^Import data/, { 'old.gpx': buildRideGpx('Old ride', new Date().toISOString()) });
   await app.press('Import 1 ride');
   await app.press('Done');

@@ -52,7 +52,7 @@ test('Route picker', async ({ app }) => {
 });
 
 test('Route picker during a ride', async ({ app }) => {
-  await app.open('/route', 'typical');
+  await app.open('/route', 'realistic');
   await app.page.getByRole('button', { name: /turns$/ }).first().click();
   await expect(app.getButton('Hold to end')).toBeVisible();
   await app.page.goBack();
@@ -61,7 +61,7 @@ test('Route picker during a ride', async ({ app }) => {
 });
 
 test('GPX rides', async ({ app }) => {
-  await app.open('/settings', 'typical');
+  await app.open('/settings', 'realistic');
   await app.pickFiles(/^Import data/, { ...HISTORY_FILES, 'cut.gpx': TOUR_GPX.slice(0, 900) });
   await expect(app.getButton('Import 1 ride and 1 route')).toBeVisible();
   await app.capture('gpx-preview', { isWide: true });

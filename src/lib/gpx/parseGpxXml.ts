@@ -5,7 +5,7 @@ import { UnsupportedFileError } from '@/lib/unsupportedFileError';
 export type XmlElement = Record<string, unknown>;
 
 const ROOT_START_PATTERN = /<(?:[\w.-]+:)?gpx(?=[\s>/])/;
-const ROOT_END_PATTERN = /<\/(?:[\w.-]+:)?gpx\s*>|<(?:[\w.-]+:)?gpx[^<>]*\/>/;
+const ROOT_END_PATTERN = /<\/(?:[\w.-]+:)?gpx\s*>|<(?:[\w.-]+:)?gpx(?:\s[^<>]*)?\/>/;
 
 const NOT_GPX_MESSAGE = 'This is not a GPX file. Export it again and choose GPX as the format.';
 const DAMAGED_MESSAGE = 'This GPX file is damaged. Export it again.';

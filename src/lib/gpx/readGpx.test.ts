@@ -115,6 +115,7 @@ describe('readGpx refusals', () => {
     ['GPX inside other XML', `<html><gpx>${TRACK}</gpx></html>`, /not a GPX file/],
     ['a file cut between tags', buildGpx(TRACK).replace('</gpx>', ''), /incomplete/],
     ['a file cut inside a tag', buildGpx(TRACK).slice(0, -30), /incomplete/],
+    ['a file cut after a shaping point', '<gpx><rte><gpxx:rpt lat="1" lon="2"/>', /incomplete/],
     ['an unclosed tag', buildPointGpx('<trkpt lat="1" lon="2"><ele>1</trkpt>'), /damaged/],
     ['a stray closing tag', buildPointGpx('<trkpt lat="1" lon="2"/></trkpt>'), /damaged/],
     ['a DOCTYPE', `<!DOCTYPE gpx [<!ENTITY a "b">]><gpx>${TRACK}</gpx>`, /DOCTYPE/],

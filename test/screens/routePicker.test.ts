@@ -86,7 +86,7 @@ describe('importing on the Route picker', () => {
   it('imports only the chosen tracks of a file with several', async () => {
     const { adapters } = await renderApp({ url: '/route' });
     await pickGpx(adapters, TWO_DAYS_GPX);
-    await press('Day 1, Route, 1.0 km', 'checkbox');
+    await press('Day 1, Route · 1.0 km', 'checkbox');
     await press('Import 1 route');
     expect(await screen.findByRole('button', { name: 'Day 2, 2.0 km, 0 turns' })).toBeVisible();
     expect(screen.queryByText('Day 1')).toBeNull();

@@ -17,7 +17,9 @@ import { joinMeasurement } from '@/lib/format/numberFormatter';
 function describeChoice(formatter: Formatter, { track, ride, isDuplicate }: TrackChoice): string[] {
   const distanceM = ride?.distanceM ?? track.route.lengthM;
   const distanceText = joinMeasurement(formatter.formatDistance(distanceM));
-  if (ride === null) return [isDuplicate ? 'Already in your routes' : 'Route', distanceText];
+  if (ride === null) {
+    return isDuplicate ? ['Already in your routes', distanceText] : [`Route · ${distanceText}`];
+  }
   const dateText = formatter.formatDate(ride.startedAt, 'weekdayYear');
   return [
     isDuplicate ? 'Already in History' : `Ride · ${dateText}`,

@@ -4,10 +4,8 @@ import type { FileReference } from '@/adapters/types';
 import { GpxImportProgress } from '@/components/import/GpxImportProgress';
 import { GpxTrackChooser } from '@/components/import/GpxTrackChooser';
 import { ImportError } from '@/components/import/ImportError';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useGpxImport } from '@/hooks/useGpxImport';
 import { useShowSnackbar } from '@/hooks/useShowSnackbar';
-import { formatCount } from '@/lib/format/numberFormatter';
 
 interface RouteImportProps {
   files: readonly FileReference[];
@@ -18,20 +16,14 @@ interface RouteImportProps {
 /** Takes the place of the route list while picked files are imported. Back returns to the list. */
 export function RouteImport({ files, onChooseFile, onClose }: RouteImportProps): ReactElement {
   const { state, save } = useGpxImport(files, { isRoutesOnly: true });
-  const formatter = useFormatter();
   const showSnackbar = useShowSnackbar();
   usePreventRemove(true, onClose);
 
   useEffect(() => {
     if (state.step !== 'done') return;
-    const routeCount = state.selection.routeTracks.length;
-    showSnackbar(
-      routeCount === 0
-        ? 'Already in your routes'
-        : `${formatCount(formatter, routeCount, 'route')} imported`,
-    );
+    if (state.selection.routeTracks.length === 0) showSnackbar('Already in your routes');
     onClose();
-  }, [state, formatter, showSnackbar, onClose]);
+  }, [state, showSnackbar, onClose]);
 
   switch (state.step) {
     case 'choosing':

@@ -17,15 +17,20 @@ test('an imported and renamed route survives a restart', async ({ app }) => {
 });
 
 test('the GPX export of an imported ride is recognised as that ride', async ({ app, page }) => {
-  await app.open('/settings', 'realistic');
-  await app.pickFiles(/^Import data/, { 'old.gpx': buildRideGpx('Old ride', new Date().toISOString()) });
+  await app.open('/vehicle/new');
+  await app.fill('Name', 'Vespa');
+  await app.press('Save');
+  await app.openTab('Settings');
+  await app.pickFiles(/^Import data/, {
+    'old.gpx': buildRideGpx('Old ride', '2024-06-01T10:00:00Z'),
+  });
   await app.press('Import 1 ride');
   await app.press('Done');
   await app.openTab('History');
   await app.press(/^Old ride/);
 
   const download = page.waitForEvent('download');
-  await app.press(/^Share/);
+  await app.press('Share as GPX');
   const exportedBytes = await readFile(await (await download).path());
   await app.restart('/settings');
   await app.pickFiles(/^Import data/, { 'export.gpx': exportedBytes });

@@ -7,7 +7,10 @@ const LONG_NAME = 'Großglockner Hochalpenstraße and back by the Felbertauern t
 const TOUR_GPX = buildGpx(
   buildTrackXml('Day 1: over the pass', generateCourse(11, 184_000)),
   buildTrackXml(LONG_NAME, generateCourse(12, 1_234_000)),
-  buildTrackXml('Via points only', generateCourse(13, 96_000).filter((_, index) => index % 80 === 0)),
+  buildTrackXml(
+    'Via points only',
+    generateCourse(13, 96_000).filter((_, index) => index % 80 === 0),
+  ),
 );
 
 const HISTORY_FILES = {
@@ -53,7 +56,10 @@ test('Route picker', async ({ app }) => {
 
 test('Route picker during a ride', async ({ app }) => {
   await app.open('/route', 'realistic');
-  await app.page.getByRole('button', { name: /turns$/ }).first().click();
+  await app.page
+    .getByRole('button', { name: /turns$/ })
+    .first()
+    .click();
   await expect(app.getButton('Hold to end')).toBeVisible();
   await app.page.goBack();
   await expect(app.getText('Riding now')).toBeVisible();

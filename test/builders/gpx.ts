@@ -1,5 +1,5 @@
 import { movePosition } from '@/lib/geo/distance';
-import type { LatLon } from '@/lib/models';
+import type { LatLon, TrackPoint } from '@/lib/models';
 
 export const ORIGIN = { lat: 46.5, lon: 7.5 };
 
@@ -21,6 +21,18 @@ export function buildLine(legs: Leg[], { spacingM = 50, origin = ORIGIN } = {}):
 interface SegmentTimes {
   startedAt: string;
   intervalS: number;
+}
+
+export function buildTrackPoints(positions: LatLon[], times: SegmentTimes): TrackPoint[] {
+  return positions.map((position, seq) => ({
+    ...position,
+    seq,
+    segment: 0,
+    timestampMs: Date.parse(times.startedAt) + seq * times.intervalS * 1000,
+    accuracyM: 5,
+    speedMps: null,
+    altitudeM: null,
+  }));
 }
 
 export function buildSegmentXml(points: LatLon[], times?: SegmentTimes): string {

@@ -5,7 +5,7 @@ import { buildVehicle } from '@test/builders/records';
 import type { FakeAdapters } from '@test/fakes/fakeAdapters';
 import { advanceTime, fill, press, renderApp, screen } from '@test/renderApp';
 
-const MOTORCYCLE = buildVehicle({ createdAt: '2026-01-01T09:00:00Z' });
+const MOTORCYCLE = buildVehicle({ createdAt: '2026-01-01T09:00:00.000Z' });
 const BICYCLE = buildVehicle({ id: 'vehicle-2', name: 'Commuter', startOdometerM: 0 });
 const EARLIER_RIDE = buildRideGpx('Earlier', '2025-06-01T10:00:00Z');
 const LATER_RIDE = buildRideGpx('Later', '2026-06-01T10:00:00Z');

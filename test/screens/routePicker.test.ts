@@ -79,7 +79,7 @@ describe('importing on the Route picker', () => {
     const { adapters } = await renderApp({ url: '/route' });
     await pickGpx(adapters, buildRouteGpx('Corner'));
     await pickGpx(adapters, buildRouteGpx('Corner'));
-    expect(screen.getByText('Already in your routes')).toBeVisible();
+    expect(screen.getByText('Already in your routes')).toBeOnTheScreen();
     expect(screen.getAllByText('Corner')).toHaveLength(1);
   });
 

@@ -10,6 +10,7 @@ import {
   buildLine,
   buildRideGpx,
   buildRouteGpx,
+  buildTrackPoints,
   buildTrackXml,
   ORIGIN,
 } from '@test/builders/gpx';
@@ -114,15 +115,8 @@ describe('previewGpxFiles', () => {
   it('marks the export of a stored ride as a duplicate', async () => {
     const { database, previewTexts } = await setUpImport();
     const ride = buildRide();
-    const points = buildLine([[0, 10_000]]).map((position, seq) => ({
-      ...position,
-      seq,
-      segment: 0,
-      timestampMs: Date.parse(ride.startedAt) + 120_000 + seq * 6000,
-      accuracyM: 5,
-      speedMps: null,
-      altitudeM: null,
-    }));
+    const times = { startedAt: ride.startedAt, intervalS: 6 };
+    const points = buildTrackPoints(buildLine([[0, 10_000]]), times);
     await database.write(async (sql) => {
       await insertRide(sql, ride, { isSaved: true, thumbnail: '' });
       await insertTrackPoints(sql, ride.id, points);

@@ -22,7 +22,7 @@ export interface StoredData {
   takenVehicleNames: readonly string[];
 }
 
-export interface VehicleRename {
+interface VehicleRename {
   backupName: string;
   newName: string;
 }

@@ -31,7 +31,7 @@ const point = fc.record({
   segment: fc.nat(5),
   timestampMs,
   accuracyM: number(0, 30),
-  speedMps: fc.option(number(0, 100)),
+  speedMps: fc.option(number(-1, 100)),
   altitudeM: fc.option(number(-400, 9000)),
 });
 const ride = fc.record({

@@ -69,6 +69,14 @@ test('an export does not start during a ride', async () => {
   expect(screen.getByText('Finish your ride first')).toBeOnTheScreen();
 });
 
+test('"Go to your ride" leads from the refusal to the Ride tab', async () => {
+  const { services, router } = await renderSettings();
+  await act(() => services.rideRecorder.start('vehicle-1'));
+  await press(/^Export data/);
+  await press('Go to your ride');
+  expect(router.getPathname()).toBe('/');
+});
+
 describe('the reminder in History', () => {
   test('shows for a ride that has gone unexported for 30 days, until it is dismissed', async () => {
     await renderApp({ url: '/history', vehicles, rides: [OLD_RIDE] });

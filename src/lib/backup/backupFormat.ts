@@ -23,6 +23,8 @@ export const dateTimeSchema = z.iso.datetime({ offset: true });
 const id = z.string().min(1);
 const quantity = z.number().nonnegative();
 const optionalQuantity = quantity.nullable().default(null);
+/** Stored as a receiver or a GPX file gave it, which may be negative. */
+const optionalReading = z.number().nullable().default(null);
 const optionalText = z.string().nullable().default(null);
 const ordinal = z.int().nonnegative();
 const position = { lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) };
@@ -61,9 +63,9 @@ export const RECORD_SCHEMAS = {
     rideId: id,
     seq: ordinal,
     ...position,
-    speedMps: optionalQuantity,
+    speedMps: optionalReading,
     accuracyM: quantity,
-    altitudeM: z.number().nullable().default(null),
+    altitudeM: optionalReading,
     timestamp: dateTimeSchema,
     segment: ordinal,
   }),

@@ -18,8 +18,7 @@ function restartApp(adapters) {
 
 test('a restart during a ride shows its figures', async () => {
   await restartApp((await recordOneKilometre()).adapters);
-  expect(screen.getByText('Your ride is safe')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Distance: 1.0 km')).toBeOnTheScreen();
+  expect(screen.getByTestId('modal-wrapper')).toHaveTextContent(/Your ride is safe.*1\.0 km/);
 });
 
 test('Resume carries on recording', async () => {

@@ -18,7 +18,6 @@ const WIDE_VIEWPORTS = [
 /** Longer than Paper's dialog and snackbar animations. */
 const ANIMATION_TIMEOUT_MS = 400;
 const LAYOUT_TIMEOUT_MS = 150;
-const HOLD_DURATION_MS = 1300;
 
 /** Drives the exported dev entry as a rider would. */
 export class PreviewApp {
@@ -65,7 +64,8 @@ export class PreviewApp {
 
   /** Finds visible text; screens under the current one stay in the page. */
   getText(text: string | RegExp): Locator {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    const shownElements = this.page.locator(':not([aria-hidden=true] *)').filter({ visible: true });
+    return this.page.getByText(text, { exact: true }).and(shownElements);
   }
 
   /** Presses the topmost button called `name`. */
@@ -73,8 +73,12 @@ export class PreviewApp {
     return this.getButton(name).last().click();
   }
 
-  hold(name: string) {
-    return this.getButton(name).click({ delay: HOLD_DURATION_MS });
+  /** Holds a button until it has acted, which takes it off the screen. */
+  async hold(name: string) {
+    await this.getButton(name).hover();
+    await this.page.mouse.down();
+    await expect(this.getButton(name)).toBeHidden();
+    await this.page.mouse.up();
   }
 
   openTab(name: string) {

@@ -4,6 +4,7 @@ test('History', async ({ app }) => {
   await app.open('/history');
   await app.capture('history-empty');
   await app.open('/history', 'realistic');
+  await app.press('Not now');
   await app.capture('history', { isWide: true });
   await app.press('Search');
   await app.fill('Search titles and notes', 'moon');

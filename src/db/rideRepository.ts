@@ -4,7 +4,7 @@ import { getRideTitle } from '@/lib/rides/rideTitle';
 import { normalizeSearchText } from '@/lib/rides/searchText';
 import { getFirstRow, insertRow, updateRow } from './rows';
 
-export const RIDE_COLUMNS = `id, vehicleId, title, note, startedAt, endedAt, distanceM, movingTimeS,
+const RIDE_COLUMNS = `id, vehicleId, title, note, startedAt, endedAt, distanceM, movingTimeS,
   totalTimeS, maxSpeedMps, avgSpeedMps, routeId`;
 
 function getSearchText(ride: Pick<Ride, 'title' | 'note' | 'startedAt'>): string {

@@ -6,7 +6,7 @@ import { useFormatter } from './useFormatter';
 import { useFuelSummary } from './useFuelSummary';
 import { useLiveOdometer } from './useLiveOdometer';
 
-/** Returns "12,447 km · ~140 km left": the odometer and any known range, the running ride included. */
+/** Returns "12,447 km · range ~140 km": the odometer and any known range, the running ride included. */
 export function useVehicleReadings(vehicle: VehicleWithTotals): string {
   const formatter = useFormatter();
   const odometerM = useLiveOdometer(vehicle);
@@ -14,5 +14,5 @@ export function useVehicleReadings(vehicle: VehicleWithTotals): string {
   const odometerText = joinMeasurement(formatter.formatOdometer(odometerM));
   return rangeLeftM === null
     ? odometerText
-    : `${odometerText} · ${joinMeasurement(formatRange(formatter, rangeLeftM))} left`;
+    : `${odometerText} · range ${joinMeasurement(formatRange(formatter, rangeLeftM))}`;
 }

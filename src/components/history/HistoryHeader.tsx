@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TitleHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { Fill, Row } from '@/components/common/Row';
@@ -28,7 +28,9 @@ export function HistoryHeader({
     return (
       <TitleHeader title="History">
         {canSearch && (
-          <IconButton icon="magnify" label="Search" onPress={() => onSearchTextChange('')} />
+          <View style={styles.searchButton}>
+            <IconButton icon="magnify" label="Search" onPress={() => onSearchTextChange('')} />
+          </View>
         )}
       </TitleHeader>
     );
@@ -53,5 +55,7 @@ export function HistoryHeader({
 }
 
 const styles = StyleSheet.create({
+  // Aligns the icon, not its touch target, with the screen margin.
+  searchButton: { marginRight: -spacing.md },
   searchBar: { padding: spacing.sm, paddingLeft: spacing.lg, gap: spacing.xs },
 });

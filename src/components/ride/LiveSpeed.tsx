@@ -9,6 +9,8 @@ import type { Size } from '@/lib/geo/projection';
 
 /** Width of three digits as a multiple of the font size. */
 const THREE_DIGIT_WIDTH_RATIO = 1.6;
+/** Digits leave the descender space empty, so the unit moves up into it. */
+const DESCENDER_RATIO = 0.1;
 const UNIT_LABEL_HEIGHT = 20;
 const MIN_HEIGHT = figureSizes.live * LINE_HEIGHT_RATIO + UNIT_LABEL_HEIGHT;
 
@@ -25,9 +27,11 @@ export function LiveSpeed(): ReactElement {
   const formatter = useFormatter();
   const { size, onLayout } = useLayoutSize();
   const isRideActive = useIsRideActive();
-  const speedText = useRecorder(({ signal, speedMps }) =>
-    isRideActive && signal !== 'available' ? '–' : formatter.formatSpeed(speedMps).value,
+  const hasSpeed = useRecorder(({ signal }) => isRideActive && signal === 'available');
+  const speedText = useRecorder(({ speedMps }) =>
+    isRideActive && !hasSpeed ? '--' : formatter.formatSpeed(speedMps).value,
   );
+  const fontSize = size ? fitFontSize(size) : figureSizes.live;
   const unit = formatter.units.speed.symbol;
 
   return (
@@ -42,8 +46,8 @@ export function LiveSpeed(): ReactElement {
         <AppText
           variant="liveFigure"
           testID="liveFigure"
-          color={isRideActive ? 'onSurface' : 'onSurfaceVariant'}
-          style={size && createFigureStyle(fitFontSize(size))}
+          color={hasSpeed ? 'onSurface' : 'onSurfaceVariant'}
+          style={[createFigureStyle(fontSize), { marginBottom: -fontSize * DESCENDER_RATIO }]}
         >
           {speedText}
         </AppText>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { HoldButton } from '@/components/common/HoldButton';
-import { spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useRecorder } from '@/hooks/useRecorder';
 import { useRideCommands } from '@/hooks/useRideCommands';
 import type { RideReadiness } from '@/hooks/useRideReadiness';
@@ -34,7 +34,7 @@ export function RideControls({ vehicle, canStart, isStacked }: RideControlsProps
           size="large"
           isDisabled={!canStart}
           onPress={() => vehicle && start.run({ vehicleId: vehicle.id })}
-          style={isStacked ? styles.grow : styles.start}
+          style={isStacked ? styles.stackedStart : styles.start}
         />
       ) : (
         <View style={[styles.activeControls, isStacked ? styles.grow : styles.row]}>
@@ -59,6 +59,7 @@ export function RideControls({ vehicle, canStart, isStacked }: RideControlsProps
 
 const styles = StyleSheet.create({
   start: { minHeight: 88 },
+  stackedStart: { flexGrow: 1, borderRadius: radii.panel },
   activeControls: { gap: spacing.sm },
   row: { flexDirection: 'row' },
   grow: { flexGrow: 1 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -40,7 +40,8 @@ function GpsStatus(): ReactElement {
   );
 }
 
-export function RideHeader(): ReactElement {
+/** `children` go between the state badge and the GPS status. */
+export function RideHeader({ children }: { children?: ReactNode }): ReactElement {
   const isRideActive = useIsRideActive();
   return (
     <Row style={styles.header}>
@@ -55,6 +56,7 @@ export function RideHeader(): ReactElement {
         </AppText>
       )}
       <RideStateBadge />
+      {children}
       {isRideActive && <GpsStatus />}
     </Row>
   );

@@ -18,17 +18,12 @@ import { VehicleSwitcher } from './VehicleSwitcher';
 const MIN_PORTRAIT_HEIGHT_FOR_ALL_FIGURES = 760;
 const MIN_LANDSCAPE_WIDTH_FOR_ALL_FIGURES = 820;
 
-/** The vehicle and the speed, or whatever keeps the rider from seeing a speed. */
+/** The speed, or what keeps the rider from starting. */
 function RideStatus({ vehicle, blocker }: RideReadiness): ReactElement {
   const isRideActive = useIsRideActive();
   return (
     <>
-      {vehicle &&
-        (isRideActive ? (
-          <RideVehicleLine vehicle={vehicle} />
-        ) : (
-          <VehicleSwitcher vehicle={vehicle} />
-        ))}
+      {vehicle && !isRideActive && <VehicleSwitcher vehicle={vehicle} />}
       <RecordingNotices />
       {blocker && !isRideActive ? (
         <View style={styles.prompt}>
@@ -42,13 +37,15 @@ function RideStatus({ vehicle, blocker }: RideReadiness): ReactElement {
 }
 
 export function PortraitRideLayout(readiness: RideReadiness): ReactElement {
+  const { vehicle, blocker } = readiness;
   const isRideActive = useIsRideActive();
   const isTall = useWindowDimensions().height >= MIN_PORTRAIT_HEIGHT_FOR_ALL_FIGURES;
-  const showsFigures = isRideActive || isTall || !readiness.blocker;
+  const showsFigures = isRideActive || isTall || !blocker;
   return (
     <>
       <RideHeader />
       <ScreenContent>
+        {vehicle && isRideActive && <RideVehicleLine vehicle={vehicle} />}
         <RideStatus {...readiness} />
         {showsFigures && <LiveFigures layout={isRideActive && isTall ? 'grid' : 'row'} />}
       </ScreenContent>
@@ -60,21 +57,30 @@ export function PortraitRideLayout(readiness: RideReadiness): ReactElement {
 }
 
 export function LandscapeRideLayout(readiness: RideReadiness): ReactElement {
+  const { vehicle, blocker } = readiness;
   const isRideActive = useIsRideActive();
   const isWide = useWindowDimensions().width >= MIN_LANDSCAPE_WIDTH_FOR_ALL_FIGURES;
   const showsGrid = isRideActive && isWide;
   return (
     <>
-      <RideHeader />
+      <RideHeader>
+        {vehicle && isRideActive && (
+          <Fill>
+            <RideVehicleLine vehicle={vehicle} />
+          </Fill>
+        )}
+      </RideHeader>
       <Row style={styles.columns}>
         <Fill>
           <ScrollView contentContainerStyle={styles.statusColumn}>
             <RideStatus {...readiness} />
           </ScrollView>
         </Fill>
-        <View style={showsGrid ? styles.wideColumn : styles.column}>
-          <LiveFigures layout={showsGrid ? 'grid' : 'column'} style={styles.figures} />
-        </View>
+        {(isRideActive || !blocker) && (
+          <View style={showsGrid ? styles.wideColumn : styles.column}>
+            <LiveFigures layout={showsGrid ? 'grid' : 'column'} style={styles.figures} />
+          </View>
+        )}
         <View style={styles.column}>
           <RideControls {...readiness} isStacked />
         </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { Row } from '@/components/common/Row';
+import { Fill, Row } from '@/components/common/Row';
 import { VEHICLE_TYPE_DISPLAY } from '@/components/vehicle/vehicleTypes';
 import { spacing } from '@/constants/theme';
 import { useVehicleReadings } from '@/hooks/useVehicleReadings';
@@ -13,14 +13,17 @@ export function RideVehicleLine({ vehicle }: { vehicle: VehicleWithTotals }): Re
   return (
     <Row style={styles.line}>
       <Icon name={VEHICLE_TYPE_DISPLAY[vehicle.type].icon} color="onSurfaceVariant" />
-      <AppText variant="bodyStrong" color="onSurfaceVariant" numberOfLines={1} style={styles.name}>
-        {vehicle.name}
-      </AppText>
-      <AppText variant="bodyStrong" color="onSurfaceVariant">
-        {`· ${useVehicleReadings(vehicle)}`}
-      </AppText>
+      <Fill style={styles.texts}>
+        <AppText variant="bodyStrong" color="onSurfaceVariant" numberOfLines={1}>
+          {vehicle.name}
+        </AppText>
+        <AppText color="onSurfaceVariant">{useVehicleReadings(vehicle)}</AppText>
+      </Fill>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ line: { gap: spacing.sm }, name: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  line: { gap: spacing.sm },
+  texts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

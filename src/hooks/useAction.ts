@@ -34,6 +34,8 @@ export function useAction<Input = void>(
     setIsPending(true);
     try {
       await perform(input);
+      // A form that opens later must not start from an outdated cached result.
+      queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
       await queryClient.invalidateQueries();
       if (successMessage) showSnackbar(successMessage);
       return true;

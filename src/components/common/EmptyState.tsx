@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { AppText } from './AppText';
 import { IconCircle, type IconName } from './Icon';
 import { ScreenContent } from './Screen';
 import { type Tone, TONES } from './tones';
+
+/** In a lower window, such as a rotated phone, the icon would push the text out of view. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 500;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -24,10 +27,13 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { content, background } = TONES[tone];
+  const showsIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
   return (
     <ScreenContent>
       <View style={styles.container}>
-        <IconCircle name={icon} diameter={128} color={content} backgroundColor={background} />
+        {showsIcon && (
+          <IconCircle name={icon} diameter={128} color={content} backgroundColor={background} />
+        )}
         <AppText variant="screenTitle" role="heading" style={[styles.text, styles.title]}>
           {title}
         </AppText>

@@ -12,6 +12,9 @@ import { type FuelInterval, getConsumption } from '@/lib/fuel/consumption';
 /** More points than this crowd a narrow phone. */
 const MAX_POINT_COUNT = 12;
 
+/** Three captions share one line. */
+const MAX_CAPTION_SCALE = 1.2;
+
 interface ConsumptionTrendProps {
   intervals: readonly FuelInterval[];
   avgConsumptionLPer100Km: number;
@@ -42,13 +45,15 @@ export function ConsumptionTrend({
         label={`${title}, oldest first: ${valueTexts.join('; ')} ${CONSUMPTION_SYMBOLS[consumptionUnit]}`}
       />
       <Row aria-hidden style={styles.captions}>
-        {[formatDate(dates[0], 'day'), title, formatDate(dates[dates.length - 1], 'day')].map(
-          (caption, index) => (
-            <AppText key={index} variant="caption" maxFontSizeMultiplier={1.4}>
-              {caption}
-            </AppText>
-          ),
-        )}
+        {[
+          formatDate(dates[0], 'dayYear'),
+          title,
+          formatDate(dates[dates.length - 1], 'dayYear'),
+        ].map((caption, index) => (
+          <AppText key={index} variant="caption" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
+            {caption}
+          </AppText>
+        ))}
       </Row>
     </View>
   );

@@ -59,7 +59,7 @@ export function FillUpForm(formData: FillUpFormData): ReactElement {
         control={control}
         name="odometerM"
         label="Odometer"
-        hint={`As shown on ${vehicle.name}`}
+        hint={`${vehicle.name}, as on its dashboard`}
         suffix={units.distance.symbol}
         inputMode="decimal"
       />

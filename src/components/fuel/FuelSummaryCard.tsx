@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card, Divider } from '@/components/common/Card';
 import { Figure, FigureRow } from '@/components/common/Figure';
 import { Row } from '@/components/common/Row';
+import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLiveOdometer } from '@/hooks/useLiveOdometer';
 import { formatCostPerDistance, formatRange } from '@/lib/fuel/fuelFigures';
@@ -44,9 +45,15 @@ export function FuelSummaryCard({ vehicle, entries, summary }: FuelSummaryCardPr
           label="Average"
           size="large"
           value={formatter.formatConsumption(avgConsumptionLPer100Km)}
+          style={styles.mainFigure}
         />
         {rangeLeftM !== null && (
-          <Figure label="Range left" size="large" value={formatRange(formatter, rangeLeftM)} />
+          <Figure
+            label="Range left"
+            size="large"
+            value={formatRange(formatter, rangeLeftM)}
+            style={styles.mainFigure}
+          />
         )}
       </Row>
       <ConsumptionTrend intervals={intervals} avgConsumptionLPer100Km={avgConsumptionLPer100Km} />
@@ -74,5 +81,7 @@ export function FuelSummaryCard({ vehicle, entries, summary }: FuelSummaryCardPr
 }
 
 const styles = StyleSheet.create({
-  mainFigures: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  mainFigures: { flexWrap: 'wrap', gap: spacing.sm },
+  // Two columns like those of a `FigureRow`, except that a long figure moves to its own line.
+  mainFigure: { flexGrow: 1, minWidth: '48%' },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Chip, ChipGroup } from '@/components/common/Chip';
+import { Field } from '@/components/common/Field';
 import { Section } from '@/components/common/Section';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { VehicleChips } from '@/components/vehicle/VehicleChips';
@@ -56,12 +57,14 @@ export function FuelLogSection({
         )}
       </ChipGroup>
       {destination.kind === 'new' && (
-        <SegmentedControl
-          label="Type of the new vehicle"
-          options={TYPE_OPTIONS}
-          value={destination.type}
-          onChange={(type) => onChangeDestination({ kind: 'new', type })}
-        />
+        <Field label="Type">
+          <SegmentedControl
+            label="Type of the new vehicle"
+            options={TYPE_OPTIONS}
+            value={destination.type}
+            onChange={(type) => onChangeDestination({ kind: 'new', type })}
+          />
+        </Field>
       )}
       {plan && (
         <>

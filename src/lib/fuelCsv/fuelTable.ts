@@ -20,7 +20,7 @@ const DELIMITERS = [',', ';', '\t'];
 const SPACES_BEFORE_QUOTE = /("[^"]*")|([,;\t]) +(?=")/g;
 
 /** Trimmed text by column; empty for a column that the file lacks. */
-export type Cells = Record<Column, string>;
+type Cells = Record<Column, string>;
 
 export interface TableRow {
   /** Counted from 1, as a spreadsheet shows it. */

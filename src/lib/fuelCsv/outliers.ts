@@ -10,6 +10,12 @@ const MAX_DAILY_DISTANCE_M = 3_000_000;
 /** Bounds the search, which is otherwise quadratic in a file whose readings are all out of order. */
 const MAX_CONSECUTIVE_FAULT_COUNT = 200;
 
+/** Beyond the most frugal scooter. */
+const MAX_METRES_PER_LITRE = 100_000;
+
+/** A small car, assumed when a log is too short to have one step without the typo. */
+const DEFAULT_METRES_PER_LITRE = 15_000;
+
 /** Weather, load and traffic keep a tank within this factor of the median consumption. */
 const MAX_CONSUMPTION_FACTOR = 2.5;
 
@@ -34,11 +40,7 @@ interface Sequence {
  */
 export function findConsistentFillUps(fillUps: readonly FillUp[]): Set<FillUp> {
   const days = fillUps.map(({ date }) => parseWallClock(date).getTime() / MS_PER_DAY);
-  const metresPerLitre = getMedian(
-    fillUps
-      .slice(1)
-      .map((next, index) => (next.odometerM - fillUps[index].odometerM) / next.volumeL),
-  );
+  const metresPerLitre = getTypicalMetresPerLitre(fillUps);
   const sequences: Sequence[] = [];
 
   for (const [lastIndex, { odometerM }] of fillUps.entries()) {
@@ -62,6 +64,14 @@ export function findConsistentFillUps(fillUps: readonly FillUp[]): Set<FillUp> {
   let sequence = sequences.length > 0 ? sequences.reduce(getBetterSequence) : null;
   for (; sequence; sequence = sequence.previous) consistentFillUps.add(fillUps[sequence.lastIndex]);
   return consistentFillUps;
+}
+
+function getTypicalMetresPerLitre(fillUps: readonly FillUp[]): number {
+  const ratios = fillUps
+    .slice(1)
+    .map((next, index) => (next.odometerM - fillUps[index].odometerM) / next.volumeL)
+    .filter((ratio) => ratio > 0 && ratio <= MAX_METRES_PER_LITRE);
+  return ratios.length > 0 ? getMedian(ratios) : DEFAULT_METRES_PER_LITRE;
 }
 
 function getBetterSequence(first: Sequence, second: Sequence): Sequence {
@@ -92,5 +102,5 @@ export function findImplausibleIntervals(intervals: readonly FuelInterval[]): Fu
 
 function getMedian(values: readonly number[]): number {
   const sortedValues = [...values].sort((first, second) => first - second);
-  return sortedValues[Math.floor(sortedValues.length / 2)] ?? 0;
+  return sortedValues[Math.floor(sortedValues.length / 2)];
 }

@@ -16,14 +16,16 @@ async function startNavigation(app: PreviewApp, legs: Leg[], name = 'Lake road')
   await app.open('/route', 'realistic');
   const gpx = buildGpx(buildTrackXml(name, buildLine(legs, { spacingM: 200 })));
   await app.pickFiles('Import GPX route', { 'route.gpx': gpx });
+  await expect(app.getText('1 route imported')).toBeVisible();
+  await app.restart('/route');
   await app.press(new RegExp(`^${name}, `));
   await expect(app.getText('Finding GPS')).toBeVisible();
 }
 
-/** The last second is a batch of its own, so that the line changes colour at the rider. */
+/** Rides, undoes any dimming with a touch, and waits for the camera to settle. */
 async function ride(app: PreviewApp, speedMps: number, durationS: number) {
-  await app.ride(speedMps, durationS - 1);
-  await app.ride(speedMps, 1);
+  await app.ride(speedMps, durationS);
+  await app.page.getByRole('progressbar', { name: 'Route progress' }).click();
   await app.page.waitForTimeout(CAMERA_TIMEOUT_MS);
 }
 
@@ -37,8 +39,7 @@ test('guidance', async ({ app }) => {
 
 test('suspended camera', async ({ app }) => {
   await startNavigation(app, LEGS);
-  await app.ride(18, 60);
-  await app.ride(18, 1);
+  await ride(app, 18, 61);
   await app.press('Zoom out');
   await app.capture('navigation-countdown', { isWide: true });
 });
@@ -65,6 +66,7 @@ test('arrival', async ({ app }) => {
   await startNavigation(app, LEGS, 'Over the pass and down to the north shore');
   await app.ride(18, 140);
   await ride(app, 18, 20);
+  await expect(app.getText('You have arrived')).toBeVisible();
   await app.capture('navigation-arrived', { isWide: true });
 });
 

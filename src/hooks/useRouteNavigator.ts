@@ -1,20 +1,12 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { Route } from '@/lib/models';
 import {
   createRouteNavigator,
   type RouteNavigator,
 } from '@/services/routeNavigator/routeNavigator';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useServices } from './useServices';
 import { useSetting } from './useSettings';
-
-/** Whether the rider can see this screen: it is focused, and the app is in the foreground. */
-export function useIsScreenVisible(): boolean {
-  const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
-  return isFocused && isAppActive;
-}
 
 /** Runs a navigator for as long as the component is mounted. Later arguments are not applied. */
 export function useRouteNavigator(route: Route, isReversed: boolean): RouteNavigator {

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
-import { radii, spacing, touchTargets } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecorder } from '@/hooks/useRecorder';
@@ -13,8 +13,6 @@ import type { Guidance, Maneuver } from '@/lib/navigation/guidance';
 import { formatDistanceAhead, MANEUVER_LABELS } from '@/lib/navigation/maneuverText';
 import type { RouteNavigator } from '@/services/routeNavigator/routeNavigator';
 import { MANEUVER_ICONS } from './maneuverIcons';
-
-const CHIP_HEIGHT = 48;
 
 function getFollowingManeuver(guidance: Guidance | null): Maneuver | null {
   if (guidance?.status === 'onRoute') return guidance.followingManeuver;
@@ -53,8 +51,7 @@ export function FollowingTurnChip({
 
 const styles = StyleSheet.create({
   chip: {
-    height: CHIP_HEIGHT,
-    marginVertical: (touchTargets.riding - CHIP_HEIGHT) / 2,
+    height: 44,
     paddingHorizontal: spacing.lg,
     gap: spacing.sm,
     borderRadius: radii.pill,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { spacing, touchTargets } from '@/constants/theme';
@@ -6,7 +6,6 @@ import { goBack } from '@/hooks/goBack';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
 import type { RouteNavigator } from '@/services/routeNavigator/routeNavigator';
-import { FollowingTurnChip } from './FollowingTurnChip';
 import { RecenterChip } from './RecenterChip';
 
 /** The mute button and both zoom buttons. In less room, such as under a notice, zoom is by pinch. */
@@ -16,10 +15,12 @@ const ROUND_BUTTON = { size: 'large', variant: 'outlined' } as const;
 interface MapControlsProps {
   navigator: RouteNavigator;
   onZoom(levelCount: number): void;
+  /** Shown beside the Back button. */
+  children: ReactNode;
 }
 
 /** The controls that float over the map. Touches between them reach the map. */
-export function MapControls({ navigator, onZoom }: MapControlsProps): ReactElement {
+export function MapControls({ navigator, onZoom, children }: MapControlsProps): ReactElement {
   const { size, onLayout } = useLayoutSize();
   const isVoiceMuted = useSetting('isVoiceMuted');
   const updateSettings = useUpdateSettings();
@@ -29,7 +30,7 @@ export function MapControls({ navigator, onZoom }: MapControlsProps): ReactEleme
       <View style={styles.mainColumn}>
         <View style={styles.topRow}>
           <IconButton {...ROUND_BUTTON} icon="chevron-left" label="Back" onPress={goBack} />
-          <FollowingTurnChip navigator={navigator} />
+          {children}
         </View>
         <View style={styles.bottomRow}>
           <View style={styles.spacer} />
@@ -64,8 +65,8 @@ const styles = StyleSheet.create({
   mainColumn: { flex: 1, pointerEvents: 'box-none' },
   topRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
+    alignItems: 'center',
+    gap: spacing.sm,
     pointerEvents: 'box-none',
   },
   bottomRow: {

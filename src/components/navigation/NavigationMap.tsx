@@ -3,9 +3,9 @@ import type { LayoutRectangle } from 'react-native';
 import { useStore } from 'zustand';
 import type { MapHandle, MapLine, MapMarker } from '@/adapters/mapTypes';
 import { MapView } from '@/components/map/MapView';
-import { useIsScreenVisible } from '@/hooks/useRouteNavigator';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { wrapDegrees } from '@/lib/geo/distance';
-import type { Camera } from '@/lib/geo/projection';
+import type { Camera, Point } from '@/lib/geo/projection';
 import { getScreenPoint } from '@/lib/map/mapLayer';
 import { getFollowTransition, getStartTransition } from '@/lib/navigation/followCamera';
 import type { RouteDrawing } from '@/lib/navigation/routeDrawing';
@@ -14,8 +14,9 @@ import { type MarkerPose, RESTING_POSE, RiderMarker, type RiderMarkerHandle } fr
 
 const BEHIND_STYLE = { color: 'outline', width: 8 } as const;
 const AHEAD_STYLE = { color: 'routeLine', width: 10 } as const;
-/** The rider is drawn this far down the uncovered map, since the road ahead matters most. */
-const RIDER_HEIGHT_FRACTION = 0.78;
+/** The rider is drawn low, since the road ahead matters most, but clear of the Recenter chip. */
+const ROAD_BEHIND_FRACTION = 0.22;
+const MIN_ROAD_BEHIND_HEIGHT = 96;
 
 interface NavigationMapProps {
   mapRef: RefObject<MapHandle | null>;
@@ -32,6 +33,11 @@ function toMapLines({ farBehind, nearBehind, nearAhead, farAhead }: RouteDrawing
     { points: nearAhead, ...AHEAD_STYLE },
     { points: farAhead, ...AHEAD_STYLE },
   ];
+}
+
+function getRiderPoint({ x, y, width, height }: LayoutRectangle): Point {
+  const roadBehindHeight = Math.max(MIN_ROAD_BEHIND_HEIGHT, height * ROAD_BEHIND_FRACTION);
+  return { x: x + width / 2, y: y + height - roadBehindHeight };
 }
 
 function getMarkerPose(riderCamera: Camera, mapCamera: Camera): MarkerPose {
@@ -71,10 +77,7 @@ export function NavigationMap({
 
   const { points } = route.line;
   const markers: MapMarker[] = [{ kind: 'end', position: points[points.length - 1] }];
-  const riderPoint = {
-    x: visibleArea.x + visibleArea.width / 2,
-    y: visibleArea.y + visibleArea.height * RIDER_HEIGHT_FRACTION,
-  };
+  const riderPoint = getRiderPoint(visibleArea);
 
   return (
     <>

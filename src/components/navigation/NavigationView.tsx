@@ -9,6 +9,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useRouteNavigator } from '@/hooks/useRouteNavigator';
 import { zoomCamera } from '@/lib/map/zoomCamera';
 import type { Route } from '@/lib/models';
+import { FollowingTurnChip } from './FollowingTurnChip';
 import { MapControls } from './MapControls';
 import { NavigationMap } from './NavigationMap';
 import { RidePanel } from './RidePanel';
@@ -18,7 +19,7 @@ import { TurnBanner } from './TurnBanner';
 const MIN_REGULAR_WIDTH = 380;
 const MIN_REGULAR_HEIGHT = 700;
 /** The narrowest panel that fits three live figures at their longest. */
-const SIDE_COLUMN_WIDTH = 336;
+const SIDE_COLUMN_WIDTH = 344;
 const ZOOM_DURATION_MS = 250;
 
 interface NavigationViewProps {
@@ -39,7 +40,8 @@ export function NavigationView({ route, isReversed }: NavigationViewProps): Reac
   const isCompact = width < MIN_REGULAR_WIDTH || height < MIN_REGULAR_HEIGHT;
   const margin = isCompact ? spacing.sm : spacing.lg;
 
-  const banner = <TurnBanner navigator={navigator} routeName={route.name} />;
+  const banner = <TurnBanner navigator={navigator} routeName={route.name} isCompact={isCompact} />;
+  const chip = <FollowingTurnChip navigator={navigator} />;
   const panel = <RidePanel navigator={navigator} isCompact={isCompact} />;
 
   function zoomBy(levelCount: number): void {
@@ -81,6 +83,7 @@ export function NavigationView({ route, isReversed }: NavigationViewProps): Reac
       >
         <View style={isLandscape && styles.sideColumn}>
           {banner}
+          {isLandscape && <View style={styles.chipSlot}>{chip}</View>}
           {isLandscape && panel}
         </View>
         <View
@@ -89,7 +92,9 @@ export function NavigationView({ route, isReversed }: NavigationViewProps): Reac
           onLayout={(event) => setVisibleArea(event.nativeEvent.layout)}
         >
           <RecordingNotices />
-          <MapControls navigator={navigator} onZoom={zoomBy} />
+          <MapControls navigator={navigator} onZoom={zoomBy}>
+            {!isLandscape && chip}
+          </MapControls>
         </View>
         {!isLandscape && panel}
       </View>
@@ -102,8 +107,8 @@ const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   sideColumn: {
     width: SIDE_COLUMN_WIDTH,
-    justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  chipSlot: { flex: 1, alignItems: 'flex-start', justifyContent: 'center', pointerEvents: 'none' },
   mapArea: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
 });

@@ -17,10 +17,11 @@ import { MAX_OVERLAY_TEXT_SCALE } from './textScale';
 interface TurnBannerProps {
   navigator: RouteNavigator;
   routeName: string;
+  isCompact: boolean;
 }
 
 /** The next turn, or the reason why there is none. It has the same height in every state. */
-export function TurnBanner({ navigator, routeName }: TurnBannerProps): ReactElement {
+export function TurnBanner({ navigator, routeName, isCompact }: TurnBannerProps): ReactElement {
   const themeColors = useColors();
   const formatter = useFormatter();
   const guidance = useStore(navigator.store, (state) => state.guidance);
@@ -35,6 +36,7 @@ export function TurnBanner({ navigator, routeName }: TurnBannerProps): ReactElem
       aria-label={`${typeof title === 'string' ? title : joinMeasurement(title)}, ${caption}`}
       style={[
         styles.banner,
+        isCompact && styles.compactBanner,
         {
           backgroundColor: themeColors[colors.background],
           borderColor: themeColors[colors.border],
@@ -78,6 +80,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     borderWidth: 1,
   },
-  // The digits' line box has empty space below the baseline, which the caption moves into.
-  distance: { alignItems: 'baseline', gap: spacing.xs, marginVertical: -spacing.xs },
+  compactBanner: { height: 96 },
+  // The digits have empty space above and below them in their line box.
+  distance: {
+    alignItems: 'baseline',
+    gap: spacing.xs,
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
 });

@@ -1,4 +1,5 @@
 import { getDistanceM } from '@/lib/geo/distance';
+import { getMetresPerPoint } from '@/lib/geo/projection';
 import { buildFixesAlong, parsePath, replayGuidance, toPosition } from '@test/builders/navigation';
 import { getFollowTransition } from './followCamera';
 
@@ -9,6 +10,10 @@ function getCamera(riddenPath: string, speedMps = 10) {
 
 test('zooms out with speed', () => {
   expect(getCamera('0,0 100,0', 30).zoom).toBeLessThan(getCamera('0,0 100,0', 5).zoom);
+});
+
+test('off route, zooms out until the line is 80 points away', () => {
+  expect(400 / getMetresPerPoint(getCamera('100,400 200,400'))).toBeCloseTo(80, 0);
 });
 
 test('faces along the route until the rider has a heading', () => {

@@ -1,4 +1,4 @@
-import { replayPath } from '@test/builders/navigation';
+import { buildFixesAlong, parsePath, replayGuidance, replayPath } from '@test/builders/navigation';
 
 const ROUTE = '0,0 0,1000 150,1000 150,2000';
 
@@ -36,6 +36,21 @@ test('off route, the next turn is the nearest ahead', () => {
 
 test('reports riding against the route', () => {
   expect(replayPath(ROUTE, '0,0 0,500 0,400').at(-1)?.status).toBe('wrongWay');
+});
+
+test('turning back early on an out-and-back route is not the wrong way', () => {
+  const guidances = replayPath('0,0 0,3000 0,0', '0,0 0,1000 0,800');
+
+  expect(guidances.map(({ status }) => status)).not.toContain('wrongWay');
+});
+
+test('arrives when the first fix after a gap is a standstill at the end', () => {
+  const points = parsePath('0,0 0,500');
+  const fixes = buildFixesAlong(points);
+
+  const guidances = replayGuidance(points, [fixes[40], { ...fixes[50], speedMps: 0 }]);
+
+  expect(guidances[1].status).toBe('arrived');
 });
 
 test('arrives within 25 m of the end', () => {

@@ -7,6 +7,8 @@ const MAX_EXTRAPOLATION_MS = 1500;
 
 /** A stationary receiver wanders by about this much from fix to fix. */
 const STANDSTILL_DRIFT_M = 3;
+/** Off route, that drift changes the zoom by up to this much. */
+const STANDSTILL_DRIFT_ZOOM = 0.1;
 
 export interface CameraTransition {
   camera: Camera;
@@ -24,7 +26,7 @@ export function getMotionDurationMs({ durationMs, speedMps }: CameraTransition):
 export function isNegligible(from: Camera, { camera, speedMps }: CameraTransition): boolean {
   return (
     speedMps === 0 &&
-    camera.zoom === from.zoom &&
+    Math.abs(camera.zoom - from.zoom) < STANDSTILL_DRIFT_ZOOM &&
     camera.headingDeg === from.headingDeg &&
     getDistanceM(from.center, camera.center) < STANDSTILL_DRIFT_M
   );

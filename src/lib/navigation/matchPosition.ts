@@ -26,6 +26,7 @@ const MAX_APPROACH_DISTANCE_M = 300;
 export interface RouteMatch {
   rider: Rider;
   isOnRoute: boolean;
+  /** The rider has turned back, and no pass over this road runs in that direction. */
   isWrongWay: boolean;
   /** Distance along the line. Off route, it is that of the nearest point. */
   progressM: number;
@@ -73,11 +74,21 @@ function getExpectedProgressM(
   return previous.anchor.progressM + advanceM;
 }
 
+function hasTurnedBack(previous: RouteMatch | null): boolean {
+  return previous !== null && previous.opposedM >= WRONG_WAY_DISTANCE_M;
+}
+
 /** At the first fix, the expected progress is a guess, and the heading is the better evidence. */
 function getOpposingHeadingCost(previous: RouteMatch | null): number {
-  return previous === null || previous.isWrongWay
+  return previous === null || hasTurnedBack(previous)
     ? DECISIVE_OPPOSING_HEADING_COST
     : OPPOSING_HEADING_COST;
+}
+
+/** Returns the distance ridden since `previous`, if that was on route; drift does not count. */
+function getStepM(previous: RouteMatch | null, rider: Rider): number {
+  if (!previous?.isOnRoute || previous.rider.speedMps + rider.speedMps === 0) return 0;
+  return getDistanceM(previous.rider.position, rider.position);
 }
 
 function selectSegment(
@@ -121,20 +132,18 @@ export function matchPosition(
 
   const progressM = getProgressM(line, segment);
   const linePosition = getPositionAt(line, progressM);
-  const isFollowing = isOnRoute && previous?.isOnRoute && rider.speedMps > 0;
-  const stepM = isFollowing ? getDistanceM(previous.rider.position, position) : 0;
+  const stepM = isOnRoute ? getStepM(previous, rider) : 0;
   const isOpposing = isOnRoute && opposesHeading(line, segment, rider);
-  const opposedM = isOpposing ? (previous?.opposedM ?? 0) + stepM : 0;
   return {
     rider,
     isOnRoute,
-    isWrongWay: opposedM >= WRONG_WAY_DISTANCE_M,
+    isWrongWay: isOpposing && hasTurnedBack(previous),
     progressM,
     linePosition,
     lineDistanceM: getDistanceM(position, linePosition),
     lineBearingDeg: getSegmentBearingDeg(line, segment),
     anchor: isOnRoute ? { position, progressM } : (previous?.anchor ?? null),
     followedM: (previous?.followedM ?? 0) + stepM,
-    opposedM,
+    opposedM: isOpposing ? (previous?.opposedM ?? 0) + stepM : 0,
   };
 }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LatLon } from '@/lib/models';
+import { getShownProgressM } from '@/lib/navigation/followCamera';
 import { type Guidance, updateGuidance } from '@/lib/navigation/guidance';
 import { type PreparedRoute, prepareRoute } from '@/lib/navigation/preparedRoute';
 import { updateRider } from '@/lib/navigation/rider';
@@ -56,9 +57,8 @@ export function createRouteNavigator(
 
     const rider = updateRider(previousRider, latestFix, speedMps);
     const guidance = updateGuidance(route, previous, rider);
-    // The camera trails by one fix, so the line changes colour at the previous fix's progress.
-    const { anchor } = (previous ?? guidance).match;
-    store.setState({ guidance, drawing: drawRoute(rider.position, anchor?.progressM ?? 0) });
+    const drawing = drawRoute(rider.position, getShownProgressM(guidance.match));
+    store.setState({ guidance, drawing });
     dimmer.handleGuidance(guidance);
     prompter.handleGuidance(guidance);
   }

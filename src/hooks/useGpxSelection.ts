@@ -5,7 +5,7 @@ import { useSetting } from './useSettings';
 import { useVehicles } from './useVehicles';
 
 /** What tracks with usable times become. The others always become routes. */
-export type TimedTrackRole = 'ride' | 'route';
+type TimedTrackRole = 'ride' | 'route';
 
 export interface TrackChoice {
   track: TrackPreview;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { FileReference } from '@/adapters/types';
-import { useAction } from './useAction';
+import { useFilePicker } from './useFilePicker';
 import { useServices } from './useServices';
 
 interface PickedFiles {
@@ -15,13 +15,7 @@ interface PickedFiles {
 export function usePickedFiles(): PickedFiles {
   const { adapters } = useServices();
   const [selection, setSelection] = useState<PickedFiles['selection']>(null);
-  const pick = useAction(
-    async () => {
-      const files = await adapters.files.pickFiles();
-      if (files.length > 0) setSelection({ key: adapters.createId(), files });
-    },
-    { failureMessage: 'That file could not be opened. Check your free storage and try again.' },
-  );
+  const pickFiles = useFilePicker((files) => setSelection({ key: adapters.createId(), files }));
 
   useEffect(
     () => () => {
@@ -33,5 +27,5 @@ export function usePickedFiles(): PickedFiles {
     [adapters, selection],
   );
 
-  return { selection, pickFiles: () => void pick.run(), clearSelection: () => setSelection(null) };
+  return { selection, pickFiles, clearSelection: () => setSelection(null) };
 }

@@ -20,7 +20,7 @@ export function measureLine(points: readonly LatLon[]): MeasuredLine {
 }
 
 /** Returns the index of the last point at or before `distanceM`, or 0 if there is none. */
-export function findPointIndex({ distancesM }: MeasuredLine, distanceM: number): number {
+function findPointIndex({ distancesM }: MeasuredLine, distanceM: number): number {
   let lowIndex = 0;
   let highIndex = distancesM.length - 1;
   while (lowIndex < highIndex) {

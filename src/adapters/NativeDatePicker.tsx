@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { type ReactElement, useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
@@ -7,34 +7,33 @@ import { useColors, useColorSchemeName } from '@/hooks/useColors';
 import { parseCalendarDate, toCalendarDate } from '@/lib/time';
 import type { DatePickerProps } from './types';
 
-/** Android shows its own dialog; iOS draws a calendar, which is put in a sheet. */
-export function NativeDatePicker({
-  value,
-  maximumDate,
-  onConfirm,
-  onDismiss,
-}: DatePickerProps): ReactElement {
+/** Opens the dialog once: the library's component resets it whenever a callback prop changes. */
+function AndroidDateDialog({ value, maximumDate, onConfirm, onDismiss }: DatePickerProps): null {
+  const confirmDate = useEffectEvent((date: Date) => onConfirm(toCalendarDate(date.getTime())));
+  const dismissDialog = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      value: parseCalendarDate(value),
+      maximumDate: parseCalendarDate(maximumDate),
+      onValueChange: (_event, date) => confirmDate(date),
+      onDismiss: () => dismissDialog(),
+    });
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, [value, maximumDate]);
+
+  return null;
+}
+
+function IosDateSheet({ value, maximumDate, onConfirm, onDismiss }: DatePickerProps): ReactElement {
   const [selectedDate, setSelectedDate] = useState(value);
   const themeVariant = useColorSchemeName();
   const colors = useColors();
-  const dateProps = {
-    value: parseCalendarDate(selectedDate),
-    maximumDate: parseCalendarDate(maximumDate),
-  };
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...dateProps}
-        onValueChange={(_event, date) => onConfirm(toCalendarDate(date.getTime()))}
-        onDismiss={onDismiss}
-      />
-    );
-  }
   return (
     <Sheet isVisible title="Choose a date" onDismiss={onDismiss}>
       <DateTimePicker
-        {...dateProps}
+        value={parseCalendarDate(selectedDate)}
+        maximumDate={parseCalendarDate(maximumDate)}
         display="inline"
         themeVariant={themeVariant}
         accentColor={colors.primary}
@@ -43,4 +42,8 @@ export function NativeDatePicker({
       <Button label="Done" onPress={() => onConfirm(selectedDate)} />
     </Sheet>
   );
+}
+
+export function NativeDatePicker(props: DatePickerProps): ReactElement {
+  return Platform.OS === 'android' ? <AndroidDateDialog {...props} /> : <IosDateSheet {...props} />;
 }

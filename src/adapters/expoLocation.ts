@@ -37,6 +37,12 @@ function toKnownValue(value: number | null): number | null {
   return value !== null && value >= 0 ? value : null;
 }
 
+/** Android reports an unknown altitude as 0, and iOS with a negative `altitudeAccuracy`. */
+function getKnownAltitudeM(coords: Location.LocationObjectCoords): number | null {
+  const isUnknown = coords.altitude === 0 || (coords.altitudeAccuracy ?? 0) < 0;
+  return isUnknown ? null : coords.altitude;
+}
+
 /** Drops locations of unknown accuracy, which Android reports as 0 and iOS as negative. */
 function toFixes(locations: Location.LocationObject[]): Fix[] {
   return locations
@@ -47,14 +53,15 @@ function toFixes(locations: Location.LocationObject[]): Fix[] {
       accuracyM: coords.accuracy ?? 0,
       speedMps: toKnownValue(coords.speed),
       headingDeg: toKnownValue(coords.heading),
-      altitudeM: coords.altitude,
+      altitudeM: getKnownAltitudeM(coords),
     }))
     .filter((fix) => fix.accuracyM > 0);
 }
 
 async function toAccess(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
-  if (!permission.granted) return permission.status === 'undetermined' ? 'undetermined' : 'denied';
+  // Android reports `denied` after "Only this time" and a first refusal, yet shows its dialog again.
+  if (!permission.granted) return permission.canAskAgain ? 'undetermined' : 'denied';
   const isPrecise = permission.android?.accuracy === 'fine' || permission.ios?.accuracy === 'full';
   return isPrecise ? 'granted' : 'approximate';
 }
@@ -68,43 +75,69 @@ export function defineLocationTask(handleFixes: FixHandler): void {
   );
 }
 
+async function openAndroidSettings(access: LocationAccess): Promise<void> {
+  if (access === 'servicesOff') {
+    return Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+  }
+  if (access === 'denied') {
+    // Only a request reveals that the rider has since chosen "Ask every time" in the settings.
+    const { canAskAgain } = await Location.requestForegroundPermissionsAsync();
+    if (canAskAgain) return;
+  }
+  return Linking.openSettings();
+}
+
+/** Resolves to whether the task is running. */
+async function startLocationTask(): Promise<boolean> {
+  try {
+    // A running task keeps its deferred locations; stopping it first would discard them.
+    await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, TASK_OPTIONS);
+    return true;
+  } catch {
+    // A refused restart leaves the task as it was.
+    return Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME);
+  }
+}
+
 export function createExpoLocation(): LocationAdapter {
   let foregroundWatch: Location.LocationSubscription | null = null;
+  let hasRequestedNotifications = false;
 
   function stopForegroundWatch(): void {
     foregroundWatch?.remove();
     foregroundWatch = null;
   }
 
+  /** A request pauses the Activity, whose return restarts updates, so a repeat would never end. */
+  function requestNotificationsOnce(): void {
+    if (Platform.OS !== 'android' || Platform.Version < NOTIFICATION_PERMISSION_API_LEVEL) return;
+    if (hasRequestedNotifications) return;
+    hasRequestedNotifications = true;
+    // Recording does not wait for the answer, and a refusal only hides the notification.
+    PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS).catch(
+      () => undefined,
+    );
+  }
+
   return {
     getAccess: async () => toAccess(await Location.getForegroundPermissionsAsync()),
 
-    async requestAccess() {
-      const permission = await Location.requestForegroundPermissionsAsync();
-      if (Platform.OS === 'android' && Platform.Version >= NOTIFICATION_PERMISSION_API_LEVEL) {
-        // A refusal only hides the notification; the service still runs.
-        await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
-      }
-      return toAccess(permission);
-    },
+    requestAccess: async () => toAccess(await Location.requestForegroundPermissionsAsync()),
 
     openSettings: (access) =>
-      access === 'servicesOff' && Platform.OS === 'android'
-        ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
-        : Linking.openSettings(),
+      Platform.OS === 'android' ? openAndroidSettings(access) : Linking.openSettings(),
 
     async startUpdates(handleFixes) {
       stopForegroundWatch();
-      try {
-        await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, TASK_OPTIONS);
+      if (await startLocationTask()) {
+        requestNotificationsOnce();
         return 'background';
-      } catch {
-        foregroundWatch = await Location.watchPositionAsync(
-          { ...UPDATE_OPTIONS, mayShowUserSettingsDialog: false },
-          (location) => handleFixes(toFixes([location])),
-        );
-        return 'foregroundOnly';
       }
+      foregroundWatch = await Location.watchPositionAsync(
+        { ...UPDATE_OPTIONS, mayShowUserSettingsDialog: false },
+        (location) => handleFixes(toFixes([location])),
+      );
+      return 'foregroundOnly';
     },
 
     async stopUpdates() {

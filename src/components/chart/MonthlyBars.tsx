@@ -71,7 +71,7 @@ export function MonthlyBars({ months, selectedMonth, onSelect }: MonthlyBarsProp
             );
           })}
         </Svg>
-        <Row role="radiogroup" aria-label="Months" style={styles.columns}>
+        <Row testID="chart" role="radiogroup" aria-label="Months" style={styles.columns}>
           {months.map(({ month, distanceM }) => (
             <Touchable
               key={month}

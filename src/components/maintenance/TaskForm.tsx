@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -65,8 +65,8 @@ export function TaskForm({ vehicle, log, task }: TaskFormProps): ReactElement {
   const { createId } = useServices().adapters;
   const now = { date: useToday(), odometerM: useLiveOdometer(vehicle) };
   const form = useDefinedForm(defineTaskForm(formatter, task, now));
-  const { control } = form;
-  const name = useWatch({ control, name: 'name' });
+  const { control, getFieldState, trigger } = form;
+  const [name, monthsText] = useWatch({ control, name: ['name', 'intervalMonths'] });
   const recordCount = log.records.filter(({ taskId }) => taskId === task?.id).length;
 
   const formScreen = useFormScreen(form, (sql, details: TaskDetails) =>
@@ -74,6 +74,11 @@ export function TaskForm({ vehicle, log, task }: TaskFormProps): ReactElement {
       ? updateMaintenanceTask(sql, task.id, details)
       : insertMaintenanceTask(sql, { ...details, id: createId(), vehicleId: vehicle.id }),
   );
+
+  // The error for two blank intervals is on the distance field, and entering months resolves it.
+  useEffect(() => {
+    if (getFieldState('intervalM').invalid) trigger('intervalM');
+  }, [monthsText, getFieldState, trigger]);
 
   function applySuggestion(suggestion: TaskSuggestion): void {
     form.reset(
@@ -98,7 +103,7 @@ export function TaskForm({ vehicle, log, task }: TaskFormProps): ReactElement {
           <TextField
             control={control}
             name="intervalM"
-            label="Distance"
+            label="Distance interval"
             suffix={formatter.units.distance.symbol}
             inputMode="decimal"
           />
@@ -107,15 +112,13 @@ export function TaskForm({ vehicle, log, task }: TaskFormProps): ReactElement {
           <TextField
             control={control}
             name="intervalMonths"
-            label="Time"
+            label="Time interval"
             suffix="months"
             inputMode="numeric"
           />
         </Fill>
       </Row>
-      <AppText variant="secondary">
-        How often it is due. With both, whichever comes first counts.
-      </AppText>
+      <AppText variant="secondary">Set one or both. Whichever comes first counts.</AppText>
       {recordCount === 0 && (
         <FormProvider {...form}>
           <ReadingFields vehicle={vehicle} dateLabel="Last done on" odometerLabel="Last done at" />

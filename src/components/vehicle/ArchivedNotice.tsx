@@ -60,7 +60,7 @@ export function ArchivedNotice({ vehicle }: { vehicle: Vehicle }): ReactElement 
         icon="archive-outline"
         tone="neutral"
         title="Archived"
-        message="Its history is kept, but you cannot choose it for a ride."
+        message="Its history is kept. Restore it to ride it again."
       >
         <Button label="Restore vehicle" isBusy={restore.isPending} onPress={restoreOrRename} />
       </Notice>

@@ -12,7 +12,7 @@ export function FirstVehiclePrompt(): ReactElement {
       <EmptyState
         icon="motorbike"
         title="Add your first vehicle"
-        message="Every ride you record adds to its odometer. No account needed."
+        message={'Every ride you record adds to its odometer.\nNo account needed.'}
       />
       <ScreenFooter>
         <Button

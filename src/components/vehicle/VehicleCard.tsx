@@ -40,7 +40,9 @@ export function VehicleCard({ vehicle }: { vehicle: VehicleWithTotals }): ReactE
         onPress={() => openVehicleDetail(vehicle.id)}
         style={styles.card}
       >
-        <Row style={{ paddingRight: buttonCount * touchTargets.regular - spacing.md }}>
+        <Row
+          style={[styles.header, { paddingRight: buttonCount * touchTargets.regular - spacing.md }]}
+        >
           <IconCircle name={typeDisplay.icon} />
           <Fill>
             <AppText variant="heading">{vehicle.name}</AppText>
@@ -93,6 +95,7 @@ export function VehicleCard({ vehicle }: { vehicle: VehicleWithTotals }): ReactE
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  header: { alignItems: 'flex-start' },
   figures: { flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
   // Minimum widths align the columns of all cards, and let long figures wrap.
   rideCount: { minWidth: 56 },

@@ -1,10 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/common/AppText';
 import { FormContent } from '@/components/common/FormContent';
 import { TextField } from '@/components/common/FormFields';
-import { Fill, Row } from '@/components/common/Row';
 import { DeleteButton } from '@/components/vehicle/DeleteButton';
 import {
   deleteMaintenanceTask,
@@ -98,27 +95,21 @@ export function TaskForm({ vehicle, log, task }: TaskFormProps): ReactElement {
         />
       )}
       <TextField control={control} name="name" label="Task" placeholder="What needs doing" />
-      <Row style={styles.intervals}>
-        <Fill>
-          <TextField
-            control={control}
-            name="intervalM"
-            label="Distance interval"
-            suffix={formatter.units.distance.symbol}
-            inputMode="decimal"
-          />
-        </Fill>
-        <Fill>
-          <TextField
-            control={control}
-            name="intervalMonths"
-            label="Time interval"
-            suffix="months"
-            inputMode="numeric"
-          />
-        </Fill>
-      </Row>
-      <AppText variant="secondary">Set one or both. Whichever comes first counts.</AppText>
+      <TextField
+        control={control}
+        name="intervalM"
+        label="Distance interval"
+        suffix={formatter.units.distance.symbol}
+        inputMode="decimal"
+      />
+      <TextField
+        control={control}
+        name="intervalMonths"
+        label="Time interval"
+        hint="Set one or both. Whichever comes first counts."
+        suffix="months"
+        inputMode="numeric"
+      />
       {recordCount === 0 && (
         <FormProvider {...form}>
           <ReadingFields vehicle={vehicle} dateLabel="Last done on" odometerLabel="Last done at" />
@@ -134,5 +125,3 @@ export function TaskForm({ vehicle, log, task }: TaskFormProps): ReactElement {
     </FormContent>
   );
 }
-
-const styles = StyleSheet.create({ intervals: { alignItems: 'flex-start' } });

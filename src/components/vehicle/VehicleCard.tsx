@@ -18,6 +18,9 @@ import type { VehicleWithTotals } from '@/lib/models';
 import { openVehicleDetail, openVehicleForm } from './vehicleRoutes';
 import { VEHICLE_TYPE_DISPLAY } from './vehicleTypes';
 
+/** The name and type sit in a narrow column, between the icon and the buttons. */
+const MAX_HEADER_TEXT_SCALE = 1.4;
+
 export function VehicleCard({ vehicle }: { vehicle: VehicleWithTotals }): ReactElement {
   const formatter = useFormatter();
   const { avgConsumptionLPer100Km } = useFuelSummary(vehicle);
@@ -45,8 +48,12 @@ export function VehicleCard({ vehicle }: { vehicle: VehicleWithTotals }): ReactE
         >
           <IconCircle name={typeDisplay.icon} />
           <Fill>
-            <AppText variant="heading">{vehicle.name}</AppText>
-            <AppText variant="secondary">{typeDisplay.label}</AppText>
+            <AppText variant="heading" maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
+              {vehicle.name}
+            </AppText>
+            <AppText variant="secondary" maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
+              {typeDisplay.label}
+            </AppText>
           </Fill>
         </Row>
         <FigureValue value={odometer} size="large" />

@@ -17,7 +17,7 @@ export interface MapMarker {
 }
 
 /** The part of a full-screen map that other views leave uncovered, in points from its top left. */
-export interface MapViewport extends Point, Size {
+interface MapViewport extends Point, Size {
   /** Where the camera's centre is drawn. */
   focusPoint: Point;
 }

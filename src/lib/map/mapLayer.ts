@@ -1,4 +1,3 @@
-import simplify from 'simplify-js';
 import { RADIANS_PER_DEGREE, wrapDegrees } from '@/lib/geo/distance';
 import {
   type Camera,
@@ -7,6 +6,7 @@ import {
   projectPosition,
   type Size,
 } from '@/lib/geo/projection';
+import { simplifyPoints } from '@/lib/geo/simplifyLine';
 import type { LatLon } from '@/lib/models';
 
 /**
@@ -96,7 +96,7 @@ export function getLayerRuns(positions: readonly LatLon[], anchor: Camera, size:
   }
 
   return runs.map((run) =>
-    simplify(run, LINE_TOLERANCE / scale).map(({ x, y }) =>
+    simplifyPoints(run, LINE_TOLERANCE / scale).map(({ x, y }) =>
       rotatePoint({ x: (x - center.x) * scale, y: (y - center.y) * scale }, -anchor.headingDeg),
     ),
   );

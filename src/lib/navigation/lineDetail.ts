@@ -1,4 +1,3 @@
-import simplify from 'simplify-js';
 import { getDistanceM } from '@/lib/geo/distance';
 import {
   type Bounds,
@@ -8,6 +7,7 @@ import {
   projectPosition,
   unprojectPoint,
 } from '@/lib/geo/projection';
+import { simplifyPoints } from '@/lib/geo/simplifyLine';
 import type { LatLon } from '@/lib/models';
 
 /** The line is simplified in at most this many chunks, each to suit its distance from the rider. */
@@ -15,6 +15,8 @@ const MAX_CHUNK_COUNT = 200;
 const MIN_CHUNK_SEGMENT_COUNT = 100;
 /** Within this radius the error is at most 1 m; each doubling of the distance doubles it. */
 const FULL_DETAIL_RADIUS_M = 2000;
+/** At this radius every tolerance exceeds 50 km, so halving it again removes nothing. */
+const MIN_DETAIL_RADIUS_M = 0.001;
 /** Added to each distance, so that a shrinking radius at last coarsens the nearest chunks too. */
 const DISTANCE_OFFSET_M = 50;
 
@@ -61,8 +63,7 @@ function getChunkIndices(chunk: Chunk, level: number): number[] {
   if (!chunk.indicesByLevel[level]) {
     const center = unprojectPoint(chunk.vertices[0]);
     const tolerance = 2 ** level / getMetresPerPoint({ center, zoom: 0, headingDeg: 0 });
-    // simplify-js returns the objects that it was given, which its types do not express.
-    const vertices = simplify(chunk.vertices, tolerance) as Vertex[];
+    const vertices = simplifyPoints(chunk.vertices, tolerance);
     chunk.indicesByLevel[level] = vertices.slice(1).map((vertex) => vertex.index);
   }
   return chunk.indicesByLevel[level];
@@ -89,7 +90,7 @@ export function createVertexSelector(
         const level = Math.max(0, Math.ceil(Math.log2(distancesM[chunkIndex] / radiusM)));
         return getChunkIndices(chunk, level);
       });
-      if (indices.length < maxVertexCount) return [0, ...indices];
+      if (indices.length < maxVertexCount || radiusM < MIN_DETAIL_RADIUS_M) return [0, ...indices];
     }
   };
 }

@@ -11,7 +11,7 @@ import { createRecenterCountdown } from './recenterCountdown';
 import { createScreenDimmer } from './screenDimmer';
 import { createVoicePrompter } from './voicePrompter';
 
-export interface NavigatorState {
+interface NavigatorState {
   /** Null until the first fix. */
   guidance: Guidance | null;
   drawing: RouteDrawing;

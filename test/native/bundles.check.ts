@@ -7,11 +7,24 @@ import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpo } from './expoCli'
 const BYTES_PER_MB = 1_000_000;
 const MAX_ANDROID_SIZE_MB = 8;
 
-/** A source that is neither a dependency, nor one of Metro's virtual modules, nor the app. */
-const FOREIGN_SOURCE = /^(?!\0|\/(node_modules|app|src)[/?]|\/index\.ts$)|^\/(app|src)\/.*\.test\./;
+/** Dependencies, the app, and Metro's virtual modules. */
+const RELEASE_SOURCE_PREFIXES = [
+  '/node_modules/',
+  '/index.ts',
+  '/app/',
+  '/app?',
+  '/src/',
+  '\0',
+  '__prelude__',
+];
 
 /** React Native ships the Hermes compiler for Linux on x86-64 only. */
 const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+
+function isReleaseSource(source) {
+  const isTest = /\.test\.tsx?$/.test(source);
+  return !isTest && RELEASE_SOURCE_PREFIXES.some((prefix) => source.startsWith(prefix));
+}
 
 describe('release bundles', () => {
   const outputDirectory = createTemporaryDirectory();
@@ -49,7 +62,7 @@ describe('release bundles', () => {
 
     it(`${platform} contains nothing from dev/, test/ or any other tooling`, () => {
       assert.deepEqual(
-        readSources().filter((source) => FOREIGN_SOURCE.test(source)),
+        readSources().filter((source) => !isReleaseSource(source)),
         [],
       );
     });

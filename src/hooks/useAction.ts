@@ -1,6 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import type { SqlDriver } from '@/adapters/types';
+import { useRefreshQueries } from './useRefreshQueries';
 import { useServices } from './useServices';
 import { useShowSnackbar } from './useShowSnackbar';
 
@@ -22,7 +22,7 @@ export function useAction<Input = void>(
   perform: (input: Input) => Promise<unknown>,
   { successMessage, failureMessage = DEFAULT_FAILURE_MESSAGE }: ActionMessages = {},
 ): Action<Input> {
-  const queryClient = useQueryClient();
+  const refreshQueries = useRefreshQueries();
   const showSnackbar = useShowSnackbar();
   const [isPending, setIsPending] = useState(false);
   // A double tap arrives before the render that would disable the button.
@@ -34,9 +34,7 @@ export function useAction<Input = void>(
     setIsPending(true);
     try {
       await perform(input);
-      // A form that opens later must not start from an outdated cached result.
-      queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-      await queryClient.invalidateQueries();
+      await refreshQueries();
       if (successMessage) showSnackbar(successMessage);
       return true;
     } catch {

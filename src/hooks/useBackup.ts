@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { FileReference } from '@/adapters/types';
 import type { MergePlan } from '@/lib/backup/mergePlan';
 import { exportBackup, type ExportedBackup, shareBackup } from '@/services/dataExporter';
@@ -8,6 +7,7 @@ import {
   previewBackup,
 } from '@/services/dataImporter/dataImporter';
 import { type Action, useAction } from './useAction';
+import { useRefreshQueries } from './useRefreshQueries';
 import { useServices } from './useServices';
 import { type Transfer, useTransfer } from './useTransfer';
 
@@ -38,10 +38,10 @@ export function useBackupPreview(file: FileReference): Transfer<BackupPreview> {
 
 export function useBackupImport(preview: BackupPreview): Transfer<MergePlan> {
   const services = useServices();
-  const queryClient = useQueryClient();
+  const refreshQueries = useRefreshQueries();
   return useTransfer(async (options) => {
     const plan = await importBackup(services, preview, options);
-    await queryClient.invalidateQueries();
+    await refreshQueries();
     services.adapters.haptics.playSuccess();
     return plan;
   });

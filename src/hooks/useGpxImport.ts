@@ -1,10 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FileReference } from '@/adapters/types';
 import { previewGpxFiles } from '@/services/gpx/previewGpxFiles';
 import { createGpxFileReader } from '@/services/gpx/readGpxFile';
 import { saveGpxSelection } from '@/services/gpx/saveGpxSelection';
 import type { GpxImportContext, GpxPreview, GpxSelection } from '@/services/gpx/types';
+import { useRefreshQueries } from './useRefreshQueries';
 import { useServices } from './useServices';
 
 export type GpxImportState =
@@ -34,7 +34,7 @@ export function useGpxImport(
   { isRoutesOnly }: { isRoutesOnly: boolean },
 ): GpxImport {
   const services = useServices();
-  const queryClient = useQueryClient();
+  const refreshQueries = useRefreshQueries();
   const [readTracks] = useState(() => createGpxFileReader(services.adapters.files));
   const [state, setState] = useState<GpxImportState>({ step: 'reading' });
   const isCancelledRef = useRef(false);
@@ -58,7 +58,7 @@ export function useGpxImport(
     hasStartedSavingRef.current = true;
     setState({ step: 'saving' });
     await saveGpxSelection(createContext('saving'), selection);
-    await queryClient.invalidateQueries();
+    await refreshQueries();
     setState({ step: 'done', selection });
   }
 

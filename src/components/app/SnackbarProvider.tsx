@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { Snackbar } from 'react-native-paper';
 import { AppText } from '@/components/common/AppText';
+import { OverlayHost } from '@/components/common/Overlay';
 import { MAX_CONTENT_WIDTH, radii, spacing, touchTargets } from '@/constants/theme';
 import { SnackbarContext } from '@/hooks/useShowSnackbar';
 
@@ -17,7 +18,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
   return (
     <SnackbarContext value={showSnackbar}>
       {/* Dialogs and sheets mount in this host, where they can show a snackbar above themselves. */}
-      <Portal.Host>{children}</Portal.Host>
+      <OverlayHost>{children}</OverlayHost>
       <Snackbar
         key={snackbar.key}
         visible={snackbar.isVisible}

@@ -1,10 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { radii, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
+
+const MAX_DIALOG_WIDTH = 350;
+/** Leaves room for the status bar and the home bar. */
+const MAX_DIALOG_HEIGHT_FRACTION = 0.86;
 
 interface AppDialogProps {
   isVisible: boolean;
@@ -24,19 +29,26 @@ export function AppDialog({
   children,
 }: AppDialogProps): ReactElement | null {
   const colors = useColors();
+  // Sized in points: on iOS Paper nests two views, which makes percentages relative to each other.
+  const window = useWindowDimensions();
+  const width = Math.min(MAX_DIALOG_WIDTH, window.width - spacing.xxl);
+  const maxHeight = window.height * MAX_DIALOG_HEIGHT_FRACTION;
   if (!isVisible) return null;
   return (
-    <Portal>
+    <Overlay>
       <Dialog
         visible
         dismissable={onDismiss !== undefined}
         onDismiss={onDismiss}
         style={[
           styles.dialog,
-          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+          { width, backgroundColor: colors.surface, borderColor: colors.outlineVariant },
         ]}
       >
-        <ScrollView style={styles.scrollArea} contentContainerStyle={styles.content}>
+        <ScrollView
+          style={[styles.scrollArea, { maxHeight }]}
+          contentContainerStyle={styles.content}
+        >
           <AppText variant="heading" role="heading">
             {title}
           </AppText>
@@ -44,7 +56,7 @@ export function AppDialog({
           <View style={styles.actions}>{children}</View>
         </ScrollView>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }
 
@@ -79,9 +91,6 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '92%',
     marginHorizontal: 0,
     borderRadius: radii.panel,
     borderWidth: 1,

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { Button } from '@/components/common/Button';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import type { Action } from '@/hooks/useAction';
+import { Button } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
 
 interface DeleteButtonProps {
   label: string;

@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { AppText } from './AppText';
 import { IconCircle, type IconName } from './Icon';
 import { ScreenContent } from './Screen';
 import { type Tone, TONES } from './tones';
-
-/** In a lower window, such as a rotated phone, the icon would push the text out of view. */
-const MIN_WINDOW_HEIGHT_FOR_ICON = 500;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -27,7 +25,8 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { content, background } = TONES[tone];
-  const showsIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
+  // On a rotated phone the icon would push the text out of view.
+  const showsIcon = !useIsShortWindow();
   return (
     <ScreenContent>
       <View style={styles.container}>

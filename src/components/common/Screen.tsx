@@ -3,6 +3,8 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useFocusedFieldScroll, useIsKeyboardVisible } from '@/hooks/useKeyboard';
 
 interface ScreenProps {
   /** A `ScreenContent` or a list, between an optional header and an optional `ScreenFooter`. */
@@ -45,14 +47,21 @@ export function Screen({
 /** The scrolling part of a screen, with the screen margin and the gap between cards. */
 export function ScreenContent({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={useFocusedFieldScroll()}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       {children}
     </ScrollView>
   );
 }
 
 /** Holds the main action at the bottom of the screen, above the keyboard. */
-export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement | null {
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // On a rotated phone, the keyboard leaves room for the field or the footer, but not for both.
+  if (useIsShortWindow() && isKeyboardVisible) return null;
   return <View style={styles.footer}>{children}</View>;
 }
 

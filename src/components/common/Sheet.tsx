@@ -1,64 +1,93 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/constants/theme';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useColors } from '@/hooks/useColors';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { useFocusedFieldScroll } from '@/hooks/useKeyboard';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
+import { Overlay } from './Overlay';
 import { Row } from './Row';
+import { Touchable } from './Touchable';
+
+const ENTRY_DURATION_MS = 180;
 
 interface SheetProps {
   isVisible: boolean;
   title: string;
   onDismiss(): void;
-  /** Rendered in a portal, outside the screen's navigation context. Unmounted while hidden. */
+  /** Unmounted while the sheet is hidden. */
   children: ReactNode;
 }
 
-/** A bottom sheet that the backdrop, its Close button and Android's Back all dismiss. */
-export function Sheet({ isVisible, title, onDismiss, children }: SheetProps): ReactElement | null {
+// Paper's Modal is not used: on iOS it wraps content in a view that cannot fill the screen.
+function SheetPanel({ title, onDismiss, children }: Omit<SheetProps, 'isVisible'>): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useFocusedFieldScroll();
+  const [entry] = useState(() => new Animated.Value(0));
+  const translateY = entry.interpolate({
+    inputRange: [0, 1],
+    outputRange: [useIsMotionReduced() ? 0 : spacing.xxl, 0],
+  });
+  useBackHandler(true, onDismiss);
+  useEffect(() => {
+    Animated.timing(entry, {
+      toValue: 1,
+      duration: ENTRY_DURATION_MS,
+      useNativeDriver: true,
+    }).start();
+  }, [entry]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      accessibilityViewIsModal
+      onAccessibilityEscape={onDismiss}
+      style={[styles.container, { paddingTop: insets.top + spacing.sm }]}
+    >
+      <Animated.View
+        aria-hidden
+        style={[StyleSheet.absoluteFill, { opacity: entry, backgroundColor: colors.backdrop }]}
+      >
+        <Touchable label="Dismiss" onPress={onDismiss} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <Animated.View
+        style={[
+          styles.sheet,
+          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+          { paddingBottom: insets.bottom, opacity: entry, transform: [{ translateY }] },
+        ]}
+      >
+        <Row style={styles.header}>
+          <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" onPress={onDismiss} />
+        </Row>
+        <ScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet that the backdrop, its Close button and Android's Back all dismiss. */
+export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement | null {
   if (!isVisible) return null;
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel="Dismiss"
-        style={styles.modal}
-        contentContainerStyle={styles.container}
-      >
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.container, styles.keyboardArea, { paddingTop: insets.top + spacing.xl }]}
-        >
-          <View
-            style={[
-              styles.sheet,
-              {
-                backgroundColor: colors.surface,
-                borderColor: colors.outlineVariant,
-                paddingBottom: insets.bottom,
-              },
-            ]}
-          >
-            <Row style={styles.header}>
-              <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label="Close" onPress={onDismiss} />
-            </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          </View>
-        </KeyboardAvoidingView>
-      </Modal>
-    </Portal>
+    <Overlay>
+      <SheetPanel {...panelProps} />
+    </Overlay>
   );
 }
 
@@ -95,10 +124,7 @@ export function MenuSheet({
 }
 
 const styles = StyleSheet.create({
-  modal: { marginTop: 0, marginBottom: 0 },
-  // The containers span the screen so that the keyboard's overlap is measured from its top.
-  container: { flex: 1, pointerEvents: 'box-none' },
-  keyboardArea: { justifyContent: 'flex-end', alignItems: 'center' },
+  container: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { DeleteButton } from '@/components/vehicle/DeleteButton';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { deleteFuelEntry } from '@/db/fuelEntryRepository';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
 import { useFormatter } from '@/hooks/useFormatter';

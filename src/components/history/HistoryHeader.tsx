@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TitleHeader } from '@/components/common/Header';
@@ -22,7 +23,7 @@ export function HistoryHeader({
   onSearchTextChange,
 }: HistoryHeaderProps): ReactElement {
   const closeSearch = (): void => onSearchTextChange(null);
-  useBackHandler(searchText !== null, closeSearch);
+  useBackHandler(useIsFocused() && searchText !== null, closeSearch);
 
   if (searchText === null) {
     return (

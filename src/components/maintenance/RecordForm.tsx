@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { FormContent } from '@/components/common/FormContent';
 import { TextField } from '@/components/common/FormFields';
 import { IconCircle } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { DeleteButton } from '@/components/vehicle/DeleteButton';
 import {
   deleteMaintenanceRecord,
   insertMaintenanceRecord,

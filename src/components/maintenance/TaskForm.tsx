@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { FormContent } from '@/components/common/FormContent';
 import { TextField } from '@/components/common/FormFields';
-import { DeleteButton } from '@/components/vehicle/DeleteButton';
 import {
   deleteMaintenanceTask,
   insertMaintenanceTask,

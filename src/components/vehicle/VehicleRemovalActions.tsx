@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { Notice } from '@/components/common/Notice';
 import { archiveVehicle, deleteVehicle } from '@/db/vehicleRepository';
 import type { VehicleRecordCounts } from '@/db/vehicleStatisticsRepository';
@@ -11,7 +12,6 @@ import { useRecorder } from '@/hooks/useRecorder';
 import { useVehicleRecordCounts } from '@/hooks/useVehicles';
 import { formatCount } from '@/lib/format/numberFormatter';
 import type { VehicleWithTotals } from '@/lib/models';
-import { DeleteButton } from './DeleteButton';
 import { returnToVehicles } from './vehicleRoutes';
 
 function describeDeletion(

@@ -13,6 +13,7 @@ import { expoSpeech } from '@/adapters/expoSpeech';
 import { openExpoSqlDriver } from '@/adapters/expoSqlDriver';
 import { PhoneMapRenderer } from '@/adapters/map/PhoneMapRenderer';
 import { NativeDatePicker } from '@/adapters/NativeDatePicker';
+import { syncSystemAppearance } from '@/adapters/systemAppearance';
 import { AppRoot } from '@/AppRoot';
 import { createServices } from '@/services/createServices';
 
@@ -31,5 +32,6 @@ const services = createServices({
 });
 const viewAdapters = { MapRenderer: PhoneMapRenderer, DatePicker: NativeDatePicker };
 
+syncSystemAppearance(services.settings.store);
 defineLocationTask(services.rideRecorder.handleFixes);
 registerRootComponent(() => createElement(AppRoot, { services, viewAdapters }));

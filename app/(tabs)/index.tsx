@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/common/Screen';
 import { LandscapeRideLayout, PortraitRideLayout } from '@/components/ride/RideLayouts';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useIsLandscape } from '@/hooks/useAppSize';
 import { useRideReadiness } from '@/hooks/useRideReadiness';
 
 export default function RideScreen(): ReactElement {

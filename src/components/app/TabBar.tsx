@@ -6,8 +6,8 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { ActiveRideBar } from '@/components/ride/ActiveRideBar';
 import { spacing, touchTargets } from '@/constants/theme';
+import { useIsLandscape } from '@/hooks/useAppSize';
 import { useColors } from '@/hooks/useColors';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 const TABS: { routeName: string; label: string; icon: IconName; selectedIcon: IconName }[] = [
   { routeName: 'index', label: 'Ride', icon: 'speedometer', selectedIcon: 'speedometer' },

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { radii, spacing } from '@/constants/theme';
+import { useAppSize } from '@/hooks/useAppSize';
 import { useColors } from '@/hooks/useColors';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -30,9 +31,9 @@ export function AppDialog({
 }: AppDialogProps): ReactElement | null {
   const colors = useColors();
   // Sized in points: on iOS Paper nests two views, which makes percentages relative to each other.
-  const window = useWindowDimensions();
-  const width = Math.min(MAX_DIALOG_WIDTH, window.width - spacing.xxl);
-  const maxHeight = window.height * MAX_DIALOG_HEIGHT_FRACTION;
+  const appSize = useAppSize();
+  const width = Math.min(MAX_DIALOG_WIDTH, appSize.width - spacing.xxl);
+  const maxHeight = appSize.height * MAX_DIALOG_HEIGHT_FRACTION;
   if (!isVisible) return null;
   return (
     <Overlay>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsRotatedPhone } from '@/hooks/useAppSize';
 import { AppText } from './AppText';
 import { IconCircle, type IconName } from './Icon';
 import { ScreenContent } from './Screen';
@@ -26,7 +26,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const { content, background } = TONES[tone];
   // On a rotated phone the icon would push the text out of view.
-  const showsIcon = !useIsShortWindow();
+  const showsIcon = !useIsRotatedPhone();
   return (
     <ScreenContent>
       <View style={styles.container}>

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, spacing } from '@/constants/theme';
+import { useIsRotatedPhone } from '@/hooks/useAppSize';
 import { useColors } from '@/hooks/useColors';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useFocusedFieldScroll, useIsKeyboardVisible } from '@/hooks/useKeyboard';
 
 interface ScreenProps {
@@ -61,7 +61,7 @@ export function ScreenContent({ children }: { children: ReactNode }): ReactEleme
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement | null {
   const isKeyboardVisible = useIsKeyboardVisible();
   // On a rotated phone, the keyboard leaves room for the field or the footer, but not for both.
-  if (useIsShortWindow() && isKeyboardVisible) return null;
+  if (useIsRotatedPhone() && isKeyboardVisible) return null;
   return <View style={styles.footer}>{children}</View>;
 }
 

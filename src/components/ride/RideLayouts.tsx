@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Fill, Row } from '@/components/common/Row';
 import { ScreenContent, ScreenFooter } from '@/components/common/Screen';
 import { spacing } from '@/constants/theme';
+import { useAppSize } from '@/hooks/useAppSize';
 import { useIsRideActive } from '@/hooks/useRecorder';
 import type { RideReadiness } from '@/hooks/useRideReadiness';
 import { LiveFigures } from './LiveFigures';
@@ -14,7 +15,7 @@ import { RideVehicleLine } from './RideVehicleLine';
 import { StartPrompt } from './StartPrompt';
 import { VehicleSwitcher } from './VehicleSwitcher';
 
-/** Below these window sizes, in points, average and maximum give way to the speed. */
+/** Below these app sizes, in points, average and maximum give way to the speed. */
 const MIN_PORTRAIT_HEIGHT_FOR_ALL_FIGURES = 760;
 const MIN_LANDSCAPE_WIDTH_FOR_ALL_FIGURES = 820;
 
@@ -39,7 +40,7 @@ function RideStatus({ vehicle, blocker }: RideReadiness): ReactElement {
 export function PortraitRideLayout(readiness: RideReadiness): ReactElement {
   const { vehicle, blocker } = readiness;
   const isRideActive = useIsRideActive();
-  const isTall = useWindowDimensions().height >= MIN_PORTRAIT_HEIGHT_FOR_ALL_FIGURES;
+  const isTall = useAppSize().height >= MIN_PORTRAIT_HEIGHT_FOR_ALL_FIGURES;
   const showsFigures = isRideActive || isTall || !blocker;
   return (
     <>
@@ -59,7 +60,7 @@ export function PortraitRideLayout(readiness: RideReadiness): ReactElement {
 export function LandscapeRideLayout(readiness: RideReadiness): ReactElement {
   const { vehicle, blocker } = readiness;
   const isRideActive = useIsRideActive();
-  const isWide = useWindowDimensions().width >= MIN_LANDSCAPE_WIDTH_FOR_ALL_FIGURES;
+  const isWide = useAppSize().width >= MIN_LANDSCAPE_WIDTH_FOR_ALL_FIGURES;
   const showsGrid = isRideActive && isWide;
   return (
     <>

@@ -26,6 +26,7 @@ const fixFaultArbitrary = fc.record({
     { speedMps: -1 },
     { lat: NaN },
     { timestampMs: NaN },
+    { timestampMs: 2 * TRACE_START_MS },
   ),
 });
 
@@ -51,7 +52,8 @@ function buildEvents(legs) {
       position = movePosition(position, bearingDeg, (speedMps * intervalMs) / 1000);
       const reportedSpeedMps = { gps: speedMps, none: null, zero: 0 }[speedSource];
       const fix = buildFix({ ...position, timestampMs, speedMps: reportedSpeedMps });
-      return [{ type: 'fixes', fixes: [{ ...shiftEast(fix, offsetM), ...overrides }] }, options];
+      const fixes = [{ ...shiftEast(fix, offsetM), ...overrides }];
+      return [{ type: 'fixes', fixes, timestampMs }, options];
     });
     timestampMs += leg.commandDelayMs;
     return [...fixEvents, [{ type: leg.command, timestampMs }, options]];

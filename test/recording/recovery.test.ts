@@ -1,4 +1,4 @@
-import { buildTrace, loseSignalFor, rideFor, standFor } from '@test/builders/traces';
+import { buildTrace, loseSignalFor, rideFor, shiftEast, standFor } from '@test/builders/traces';
 import { createPhone, NO_DETAILS, recordRide, RIDE_ID, startRide } from './recorderHarness';
 
 const HOUR_MS = 3_600_000;
@@ -46,6 +46,15 @@ describe('after a restart', () => {
       updateMode: 'background',
       totals: { distanceM: expect.closeTo(600) },
     });
+  });
+
+  test('location updates wait for the choice between Resume and Finish', async () => {
+    const { phone, recorder } = await restartMidRide();
+    await phone.adapters.location.stopUpdates();
+
+    await recorder.restartUpdates();
+
+    expect(phone.adapters.location.fixHandler).toBeNull();
   });
 
   test('continuing a paused ride resumes it', async () => {
@@ -129,6 +138,28 @@ describe.each([true, false])('after 5 h of downtime with autoPause %s', (autoPau
     await recorder.stop();
 
     expect(await phone.readRide()).toMatchObject({ movingTimeS: 30, totalTimeS: 30 });
+  });
+
+  test('finishing 50 km away adds no distance', async () => {
+    const { phone, recorder } = await restart();
+    await recorder.handleFixes([shiftEast(trace[31], 50_000)]);
+
+    await recorder.stop();
+
+    expect((await phone.readRide()).distanceM).toBeCloseTo(300);
+  });
+
+  test('a fix that was held at the restart does not end the downtime', async () => {
+    const { phone, recorder } = await restartMidRide({
+      trace: trace.with(29, shiftEast(trace[29], 80)),
+      downtimeMs: 600_000,
+      settings: { autoPause },
+    });
+    await recorder.continueRide();
+
+    await recorder.stop();
+
+    expect((await phone.readRide()).totalTimeS).toBe(30);
   });
 
   test('continuing adds only the time ridden afterwards', async () => {

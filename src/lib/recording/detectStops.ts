@@ -39,7 +39,9 @@ function countSteps(countedSteps: Step[]): StopResult {
 function countDeparture(anchorFix: Fix, steps: Step[], speedMps: number): StopResult {
   const [first, ...laterSteps] = steps;
   const creepM = getDistanceM(anchorFix, first.fix) - first.distanceM;
-  const creepS = creepM > getDriftRadiusM(first.fix.accuracyM) ? creepM / speedMps : 0;
+  // Positions alone cannot tell a stop from a slow stretch, so all of their creep is riding.
+  const minCreepM = first.fix.speedMps ? getDriftRadiusM(first.fix.accuracyM) : 0;
+  const creepS = creepM > minCreepM ? creepM / speedMps : 0;
   // A gap from a standstill is covered at half the final speed, on average.
   const stepS = first.isGap
     ? Math.min(first.durationS, first.distanceM / (speedMps / 2))
@@ -53,7 +55,13 @@ function getStepsAfterLast(steps: Step[], predicate: (step: Step) => boolean): S
 
 /** Without GPS speed, movement around the stop position is still drift. */
 function isDeparting({ anchorFix }: StopDetector, { motion, fix }: Step): boolean {
-  return motion === 'moving' && (Boolean(fix.speedMps) || exceedsDrift(anchorFix, fix));
+  return motion === 'moving' || (motion === 'displaced' && exceedsDrift(anchorFix, fix));
+}
+
+/** A return to the stop position shows that an earlier gap ended at a false position. */
+function getPendingGap({ anchorFix, pendingGap }: StopDetector, step: Step): Step | null {
+  if (!exceedsDrift(anchorFix, step.fix)) return null;
+  return step.isGap && step.distanceM > MAX_DRIFT_M ? step : pendingGap;
 }
 
 function awaitDeparture(detector: StopDetector, steps: Step[], step: Step): StopResult {
@@ -67,7 +75,7 @@ function awaitDeparture(detector: StopDetector, steps: Step[], step: Step): Stop
   if (movingTimeS >= DEPARTURE_DELAY_S) {
     return countDeparture(detector.anchorFix, pendingSteps, step.speedMps);
   }
-  const pendingGap = step.isGap && step.distanceM > MAX_DRIFT_M ? step : detector.pendingGap;
+  const pendingGap = getPendingGap(detector, step);
   return { detector: { ...detector, isStopped: true, pendingSteps, pendingGap }, countedSteps: [] };
 }
 
@@ -76,7 +84,7 @@ export function detectStops(detector: StopDetector, step: Step): StopResult {
   const steps = [...detector.pendingSteps, step];
   if (detector.isStopped) return awaitDeparture(detector, steps, step);
   const isHalted = detector.pendingSteps.length > 0;
-  const isMoving = isHalted ? isDeparting(detector, step) : step.motion === 'moving';
+  const isMoving = isDeparting(detector, step) || (!isHalted && step.motion === 'displaced');
   if (isMoving) return countSteps(steps);
   if (getIntervalS(detector.anchorFix, step.fix) >= STOP_DELAY_S) {
     return awaitDeparture(detector, steps, step);

@@ -1,7 +1,11 @@
-import { getDistanceM } from '@/lib/geo/distance';
+import { getDistanceM, getLineLengthM } from '@/lib/geo/distance';
 import type { Fix } from '@/lib/models';
 import { appendRecentFix, estimateSpeedMps } from './estimateSpeed';
 import { exceedsDrift, getIntervalS, isGap } from './fixGeometry';
+
+/** Movement keeps its direction: its displacement over a few steps is most of their length. */
+const DIRECTION_STEP_COUNT = 3;
+const MIN_DISPLACEMENT_PER_LENGTH = 0.8;
 
 export interface Speedometer {
   recentFixes: Fix[];
@@ -19,8 +23,11 @@ export interface Step {
   speedMps: number;
   /** The median of the last three speeds, which one false reading cannot raise. */
   smoothedSpeedMps: number;
-  /** `uncertain`: fast enough, but so far no further than drift. */
-  motion: 'moving' | 'uncertain' | 'stationary';
+  /**
+   * `moving`: the GPS speed reaches the threshold. `displaced`: only the positions do. `uncertain`:
+   * the step is fast enough, but drift can explain it.
+   */
+  motion: 'moving' | 'displaced' | 'uncertain' | 'stationary';
 }
 
 export const EMPTY_SPEEDOMETER: Speedometer = { recentFixes: [], speedMps: 0, previousSpeedMps: 0 };
@@ -35,17 +42,26 @@ function getGapDurationS(from: Fix, to: Fix, speedMps: number): number {
   return Math.min(getIntervalS(from, to), getDistanceM(from, to) / speedMps);
 }
 
+function keepsDirection(recentFixes: readonly Fix[]): boolean {
+  const fixes = recentFixes.slice(-DIRECTION_STEP_COUNT - 1);
+  const displacementM = getDistanceM(fixes[0], fixes[fixes.length - 1]);
+  return displacementM >= MIN_DISPLACEMENT_PER_LENGTH * getLineLengthM(fixes);
+}
+
+/** Classifies the step to the last of `recentFixes`. */
 function classifyMotion(
-  from: Fix,
-  to: Fix,
+  recentFixes: readonly Fix[],
   speedMps: number,
   thresholdMps: number,
 ): Step['motion'] {
+  const to = recentFixes[recentFixes.length - 1];
+  const from = recentFixes.at(-2) ?? to;
+  if (to.speedMps && speedMps >= thresholdMps) return 'moving';
+
   const isFastStep = getDistanceM(from, to) > thresholdMps * getIntervalS(from, to);
-  if (isFastStep && isGap(from, to) && exceedsDrift(from, to)) return 'moving';
-  if (to.speedMps) return speedMps >= thresholdMps ? 'moving' : 'stationary';
-  if (!isFastStep) return 'stationary';
-  return speedMps >= thresholdMps ? 'moving' : 'uncertain';
+  if (isFastStep && isGap(from, to) && exceedsDrift(from, to)) return 'displaced';
+  if (to.speedMps || !isFastStep) return 'stationary';
+  return speedMps >= thresholdMps && keepsDirection(recentFixes) ? 'displaced' : 'uncertain';
 }
 
 /** Measures the step that ends at `fix`. Below `thresholdMps` the rider is stationary. */
@@ -70,7 +86,7 @@ export function measureStep(
       isGap: isGap(previousFix, fix),
       speedMps,
       smoothedSpeedMps: getMedian(speedometer.previousSpeedMps, speedometer.speedMps, speedMps),
-      motion: classifyMotion(previousFix, fix, speedMps, thresholdMps),
+      motion: classifyMotion(recentFixes, speedMps, thresholdMps),
     },
   };
 }

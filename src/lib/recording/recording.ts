@@ -1,6 +1,7 @@
 import type { RideState, RideTotals } from '@/lib/models';
 import type { Settings } from '@/lib/settings';
 import { MS_PER_SECOND } from '@/lib/time';
+import { type ClockOffsets, ZERO_CLOCK_OFFSETS } from './alignClocks';
 import type { StopDetector } from './detectStops';
 import { EMPTY_FIX_FILTER, type FixFilter } from './filterFix';
 import { EMPTY_SPEEDOMETER, type Speedometer } from './measureStep';
@@ -19,6 +20,7 @@ export interface Recording {
   activeSinceMs: number;
   /** The latest time that any event has carried. */
   clockMs: number;
+  clockOffsets: ClockOffsets;
   /** The app was not running from `clockMs` on, and nothing has happened since. */
   isInDowntime: boolean;
   /** Time in which the app was not running. It is no part of the total time. */
@@ -38,6 +40,7 @@ export function startRecording(startedAtMs: number, options: RecordingOptions): 
     startedAtMs,
     activeSinceMs: startedAtMs,
     clockMs: startedAtMs,
+    clockOffsets: ZERO_CLOCK_OFFSETS,
     isInDowntime: false,
     downtimeMs: 0,
     countsStops: !options.autoPause,

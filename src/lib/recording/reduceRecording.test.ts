@@ -9,7 +9,8 @@ const DEFAULT_OPTIONS = { autoPause: true, autoPauseSpeedMps: 1 };
 function record(fixes, overrides = {}) {
   const options = { ...DEFAULT_OPTIONS, ...overrides };
   const started = startRecording(TRACE_START_MS, options);
-  const { recording, points } = reduceRecording(started, { type: 'fixes', fixes }, options);
+  const event = { type: 'fixes', fixes, timestampMs: fixes.at(-1).timestampMs } as const;
+  const { recording, points } = reduceRecording(started, event, options);
   return { recording, points, rideState: getRideState(recording), ...getTotals(recording) };
 }
 

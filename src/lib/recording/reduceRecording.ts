@@ -1,7 +1,8 @@
 import type { Fix, TrackPoint } from '@/lib/models';
 import { MS_PER_SECOND } from '@/lib/time';
+import { alignFixes, alignPhoneClock } from './alignClocks';
 import { createStopDetector, detectStops, flushStopDetector, type StopResult } from './detectStops';
-import { filterFix, flushFilter, type FilterResult } from './filterFix';
+import { EMPTY_FIX_FILTER, filterFix, flushFilter, type FilterResult } from './filterFix';
 import { EMPTY_SPEEDOMETER, measureStep } from './measureStep';
 import type { Recording, RecordingOptions } from './recording';
 import { addMovingTime, appendSteps } from './track';
@@ -9,8 +10,14 @@ import { addMovingTime, appendSteps } from './track';
 /** Android may restart the location task's runtime between deliveries; that is no downtime. */
 const MIN_DOWNTIME_MS = 60_000;
 
+/** After a longer downtime the phone may have travelled without the vehicle. */
+const MAX_JOINED_DOWNTIME_MS = 30 * 60_000;
+
+/** `timestampMs` is the phone's clock at the event. */
 export type RecordingEvent =
-  | { type: 'fixes'; fixes: readonly Fix[] }
+  | { type: 'fixes'; fixes: readonly Fix[]; timestampMs: number }
+  /** Stops the ride at the time of its latest event. */
+  | { type: 'finish' }
   /** `tick`: time passed without fixes. `restore`: the app has restarted. */
   | { type: 'tick' | 'pause' | 'resume' | 'restore' | 'stop'; timestampMs: number };
 
@@ -78,20 +85,37 @@ function applyAcceptedFix(draft: Draft, fix: Fix): void {
   recording.countsStops = !options.autoPause;
 }
 
+/** No line and no speed will join the next fix to the earlier ones. */
+function relocate(draft: Draft): void {
+  closeSegment(draft);
+  draft.recording.speedometer = EMPTY_SPEEDOMETER;
+}
+
 function applyFilterResult(draft: Draft, result: FilterResult): void {
   draft.recording.filter = result.filter;
-  if (result.isRelocation) {
-    closeSegment(draft);
-    draft.recording.speedometer = EMPTY_SPEEDOMETER;
-  }
+  if (result.isRelocation) relocate(draft);
   for (const fix of result.acceptedFixes) applyAcceptedFix(draft, fix);
 }
 
-function applyFixes(draft: Draft, fixes: readonly Fix[]): void {
-  const sortedFixes = fixes
-    .filter((fix) => fix.timestampMs >= draft.recording.activeSinceMs)
-    .sort((first, second) => first.timestampMs - second.timestampMs);
-  for (const fix of sortedFixes) applyFilterResult(draft, filterFix(draft.recording.filter, fix));
+function applyFix(draft: Draft, fix: Fix): void {
+  const { recording } = draft;
+  if (fix.timestampMs < recording.activeSinceMs) return;
+  if (recording.isInDowntime && fix.timestampMs - recording.clockMs > MAX_JOINED_DOWNTIME_MS) {
+    relocate(draft);
+    recording.filter = EMPTY_FIX_FILTER;
+    recording.activeSinceMs = fix.timestampMs;
+  }
+  applyFilterResult(draft, filterFix(recording.filter, fix));
+}
+
+function applyFixes(draft: Draft, reportedFixes: readonly Fix[], deliveredAtMs: number): void {
+  const { recording } = draft;
+  const earliestMs = Math.max(recording.activeSinceMs, recording.filter.lastFix?.timestampMs ?? 0);
+  const window = { earliestMs, deliveredAtMs };
+  const { offsets, fixes } = alignFixes(recording.clockOffsets, reportedFixes, window);
+  recording.clockOffsets = offsets;
+  fixes.sort((first, second) => first.timestampMs - second.timestampMs);
+  for (const fix of fixes) applyFix(draft, fix);
 }
 
 function endActivePhase(draft: Draft, phase: Recording['phase'], timestampMs: number): void {
@@ -111,7 +135,10 @@ function resumeActivePhase(draft: Draft, timestampMs: number): void {
   recording.track = addMovingTime(recording.track, 0, timestampMs);
 }
 
-function beginDowntime({ recording }: Draft): void {
+function beginDowntime(draft: Draft): void {
+  const { recording } = draft;
+  // Released later, a fix from before the downtime would be taken for its end.
+  applyFilterResult(draft, flushFilter(recording.filter));
   recording.isInDowntime = true;
   // Until the next fix, so that the downtime is measured as a gap even with auto-pause off.
   recording.countsStops = false;
@@ -119,21 +146,26 @@ function beginDowntime({ recording }: Draft): void {
 
 function applyEvent(draft: Draft, event: RecordingEvent): void {
   const { recording } = draft;
+  if (event.type === 'finish') return endActivePhase(draft, 'finished', recording.clockMs);
+
+  const { clockOffsets, clockMs } = recording;
+  recording.clockOffsets = alignPhoneClock(clockOffsets, event.timestampMs, clockMs);
+  const timestampMs = event.timestampMs + recording.clockOffsets.phoneOffsetMs;
   switch (event.type) {
     case 'fixes':
-      return applyFixes(draft, event.fixes);
+      return applyFixes(draft, event.fixes, timestampMs);
     case 'tick':
-      if (!recording.isInDowntime) advanceClock(draft, event.timestampMs);
+      if (!recording.isInDowntime) advanceClock(draft, timestampMs);
       return;
     case 'pause':
-      return endActivePhase(draft, 'paused', event.timestampMs);
+      return endActivePhase(draft, 'paused', timestampMs);
     case 'stop':
-      return endActivePhase(draft, 'finished', event.timestampMs);
+      return endActivePhase(draft, 'finished', timestampMs);
     case 'resume':
-      if (recording.phase === 'paused') resumeActivePhase(draft, event.timestampMs);
+      if (recording.phase === 'paused') resumeActivePhase(draft, timestampMs);
       return;
     case 'restore':
-      if (event.timestampMs - recording.clockMs > MIN_DOWNTIME_MS) beginDowntime(draft);
+      if (timestampMs - recording.clockMs > MIN_DOWNTIME_MS) beginDowntime(draft);
       return;
   }
 }

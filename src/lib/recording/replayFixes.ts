@@ -14,7 +14,7 @@ export function replayFixes(
 
   const ridden = reduceRecording(
     startRecording(startedAtMs, options),
-    { type: 'fixes', fixes },
+    { type: 'fixes', fixes, timestampMs: endedAtMs },
     options,
   );
   const stopped = reduceRecording(

@@ -45,6 +45,7 @@ describe('starting', () => {
 describe('recording', () => {
   test('overlapping deliveries store each point once', async () => {
     const { phone, recorder } = await startRide();
+    phone.nowMs = TRACE.at(-1).timestampMs;
 
     await Promise.all([TRACE.slice(0, 40), TRACE.slice(20), TRACE].map(recorder.handleFixes));
 

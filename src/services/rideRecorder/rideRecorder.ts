@@ -2,6 +2,7 @@ import type { LocationUpdateMode } from '@/adapters/types';
 import { updateRide } from '@/db/rideRepository';
 import type { Fix } from '@/lib/models';
 import { startRecording } from '@/lib/recording/recording';
+import type { RecordingEvent } from '@/lib/recording/reduceRecording';
 import { createSerialQueue } from '@/lib/serialQueue';
 import { createRecorderCore, type RecorderDependencies } from './recorderCore';
 import { getRestoredState, IDLE_STATE } from './recorderState';
@@ -48,7 +49,8 @@ export function createRideRecorder(dependencies: RecorderDependencies): RideReco
     if (queuedFixes.length === 0) return;
     const fixes = queuedFixes;
     queuedFixes = [];
-    if (core.getActiveRecording()) await core.dispatch({ type: 'fixes', fixes });
+    const timestampMs = adapters.getNowMs();
+    if (core.getActiveRecording()) await core.dispatch({ type: 'fixes', fixes, timestampMs });
     else await stopUpdates();
   }
 
@@ -80,7 +82,8 @@ export function createRideRecorder(dependencies: RecorderDependencies): RideReco
   }
 
   async function restartUpdates(): Promise<void> {
-    if (core.getActiveRecording()) store.setState({ updateMode: await startUpdates() });
+    if (core.getActiveRecording() === null || store.getState().isInterrupted) return;
+    store.setState({ updateMode: await startUpdates() });
   }
 
   async function setRoute(routeId: string | null): Promise<void> {
@@ -95,11 +98,12 @@ export function createRideRecorder(dependencies: RecorderDependencies): RideReco
   }
 
   async function stop(): Promise<void> {
-    const recording = core.getActiveRecording();
-    if (recording === null) return;
+    if (core.getActiveRecording() === null) return;
     // An interrupted ride ended when it was last recorded, however much later it is finished.
-    const timestampMs = store.getState().isInterrupted ? recording.clockMs : adapters.getNowMs();
-    await core.dispatch({ type: 'stop', timestampMs }, { isInterrupted: false, updateMode: null });
+    const event: RecordingEvent = store.getState().isInterrupted
+      ? { type: 'finish' }
+      : { type: 'stop', timestampMs: adapters.getNowMs() };
+    await core.dispatch(event, { isInterrupted: false, updateMode: null });
     await stopUpdates();
   }
 

@@ -34,7 +34,7 @@ export interface RideRecorder {
   resume(): Promise<void>;
   /** Continues an interrupted ride, and resumes it if it was paused. */
   continueRide(): Promise<void>;
-  /** Starts location updates again for an active ride, such as after access was restored. */
+  /** Starts location updates again, such as after access was restored. An interrupted ride waits. */
   restartUpdates(): Promise<void>;
   setRoute(routeId: string | null): Promise<void>;
   /** Ends the active or interrupted ride, which then waits on Ride summary. */

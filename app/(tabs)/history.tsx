@@ -6,9 +6,10 @@ import { HistoryList } from '@/components/history/HistoryList';
 import { NoMatchingRides, NoRides } from '@/components/history/NoRides';
 import { VehicleFilter } from '@/components/history/VehicleFilter';
 import { useHistory } from '@/hooks/useHistory';
+import { useRecorder } from '@/hooks/useRecorder';
 import { useVehicles } from '@/hooks/useVehicles';
 
-export default function HistoryScreen(): ReactElement {
+function FilteredHistory(): ReactElement {
   const vehicles = useVehicles().data ?? [];
   const [selectedVehicleId, setSelectedVehicleId] = useState<string | null>(null);
   const [searchText, setSearchText] = useState<string | null>(null);
@@ -50,4 +51,9 @@ export default function HistoryScreen(): ReactElement {
       </QueryContent>
     </Screen>
   );
+}
+
+export default function HistoryScreen(): ReactElement {
+  // Each ride resets the filters and the scroll position, which could hide it once it is saved.
+  return <FilteredHistory key={useRecorder((state) => state.currentRide?.id)} />;
 }

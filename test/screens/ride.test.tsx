@@ -1,7 +1,9 @@
-import { fireEvent } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { buildVehicle } from '../builders/records';
 import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { advanceTime, hold, openTab, press, renderApp, screen } from '../renderApp';
+import { renderNavigation } from '../renderNavigation';
 
 const vehicles = [buildVehicle(), buildVehicle({ id: 'vehicle-2', name: 'Golf', type: 'car' })];
 
@@ -85,6 +87,15 @@ describe('the vehicle switcher', () => {
 });
 
 describe('during a ride', () => {
+  test('Back to route reopens the route that the ride follows', async () => {
+    await renderNavigation();
+    act(() => router.dismissTo('/'));
+
+    await press('Back to route');
+
+    expect(screen).toHavePathname('/route/route-1');
+  });
+
   test('the screen searches for GPS until the first fix', async () => {
     await renderApp({ vehicles });
     await press('Start');

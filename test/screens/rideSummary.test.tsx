@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { buildVehicle } from '../builders/records';
-import { advanceTime, fill, hold, press, renderApp, screen } from '../renderApp';
+import { buildRide, buildVehicle } from '../builders/records';
+import { advanceTime, fill, hold, openTab, press, renderApp, screen } from '../renderApp';
 
 async function finishRide(speedMps = 10, durationS = 101) {
   const app = await renderApp({ vehicles: [buildVehicle()] });
@@ -21,6 +21,25 @@ test('Save shows the titled ride in History', async () => {
   await finishRide();
   await fill('Title', ' Lake loop ');
   await press('Save');
+  expect(await screen.findByRole('button', { name: /^Lake loop, 1\.0 km/ })).toBeOnTheScreen();
+});
+
+test('an earlier search in History does not hide the saved ride', async () => {
+  const app = await renderApp({
+    url: '/history',
+    vehicles: [buildVehicle()],
+    rides: [buildRide()],
+  });
+  await press('Search');
+  await fill('Search titles and notes', 'coast');
+  await openTab('Ride');
+  await press('Start');
+  await app.ride(10, 101);
+  await hold('Hold to stop');
+  await fill('Title', 'Lake loop');
+
+  await press('Save');
+
   expect(await screen.findByRole('button', { name: /^Lake loop, 1\.0 km/ })).toBeOnTheScreen();
 });
 

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '@/components/common/Header';
@@ -16,6 +16,8 @@ export default function RideMapScreen(): ReactElement {
   const query = rideQuery.data === null ? { ...samplesQuery, data: null } : samplesQuery;
   return (
     <Screen isFullWidth>
+      {/* On iOS 26 a swipe anywhere goes back, which would compete with panning the map. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <BackHeader title={rideQuery.data ? getRideTitle(rideQuery.data) : 'Ride'} />
       <QueryContent query={query} skeletonHeights={[560]} recordName="Ride">
         {(samples) => (

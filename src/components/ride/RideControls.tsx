@@ -13,6 +13,26 @@ interface RideControlsProps extends RideReadiness {
   isStacked?: boolean;
 }
 
+/** Opens the Route picker, with the route that the ride follows, if any, on top of it. */
+function RouteButton(): ReactElement {
+  const routeId = useRecorder((state) => state.currentRide?.routeId);
+
+  function openRoutes(): void {
+    router.push('/route');
+    if (routeId) router.push({ pathname: '/route/[id]', params: { id: routeId } });
+  }
+
+  return (
+    <Button
+      label={routeId ? 'Back to route' : 'Navigate route'}
+      icon="navigation-variant-outline"
+      variant="outlined"
+      size="large"
+      onPress={openRoutes}
+    />
+  );
+}
+
 export function RideControls({ vehicle, canStart, isStacked }: RideControlsProps): ReactElement {
   const rideState = useRecorder((state) => state.rideState);
   const { start, togglePause, stop } = useRideCommands();
@@ -20,13 +40,7 @@ export function RideControls({ vehicle, canStart, isStacked }: RideControlsProps
 
   return (
     <>
-      <Button
-        label="Navigate route"
-        icon="navigation-variant-outline"
-        variant="outlined"
-        size="large"
-        onPress={() => router.push('/route')}
-      />
+      <RouteButton />
       {rideState === 'idle' ? (
         <Button
           label="Start"

@@ -18,7 +18,7 @@ const PRIVACY_STATEMENT = [
   },
   {
     title: 'What the map provider learns',
-    text: 'While a map with tiles is shown, Apple (on iPhone) or Google (on Android) sees your IP address and the area in view, which during navigation is where you are. Google also collects device details, a pseudonymous identifier, map crash reports and how you move the map. With map tiles off, Waywiser uses no network at all.',
+    text: 'While a map is shown and map tiles are on, Apple (on iPhone) or Google (on Android) sees your IP address and the area in view, which during navigation is where you are. Google also collects device details, a pseudonymous identifier, map crash reports and how you move the map. With map tiles off, Waywiser uses no network at all.',
   },
   {
     title: 'What your phone does',

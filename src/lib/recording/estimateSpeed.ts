@@ -11,7 +11,7 @@ import {
 const SPEED_WINDOW_S = 3;
 
 /** The slowest movement that positions alone tell from drift. */
-const MIN_DETECTED_SPEED_MPS = 1;
+export const MIN_DETECTED_SPEED_MPS = 1;
 
 /** Returns the period whose displacement tells drift from movement: 10 s at 5 m of accuracy. */
 export function getDriftWindowS(fix: Fix): number {

@@ -71,6 +71,12 @@ describe('with auto-pause off', () => {
     expect(splitSegments(ride.points)).toHaveLength(1);
   });
 
+  test('riding below the auto-pause speed counts', () => {
+    const ride = record(buildTrace([rideFor(60, 2)]), { autoPause: false, autoPauseSpeedMps: 3 });
+
+    expect(ride.distanceM).toBeCloseTo(120);
+  });
+
   test('drift adds no distance, and the state stays recording', () => {
     const trace = addDrift(buildTrace([standFor(600)]), { driftM: 3, correlation: 0.9, seed: 1 });
 

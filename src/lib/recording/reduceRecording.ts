@@ -2,6 +2,7 @@ import type { Fix, TrackPoint } from '@/lib/models';
 import { MS_PER_SECOND } from '@/lib/time';
 import { alignFixes, alignPhoneClock } from './alignClocks';
 import { createStopDetector, detectStops, flushStopDetector, type StopResult } from './detectStops';
+import { MIN_DETECTED_SPEED_MPS } from './estimateSpeed';
 import { EMPTY_FIX_FILTER, filterFix, flushFilter, type FilterResult } from './filterFix';
 import { EMPTY_SPEEDOMETER, measureStep } from './measureStep';
 import type { Recording, RecordingOptions } from './recording';
@@ -68,7 +69,8 @@ function closeSegment(draft: Draft): void {
 
 function applyAcceptedFix(draft: Draft, fix: Fix): void {
   const { recording, options } = draft;
-  const { speedometer, step } = measureStep(recording.speedometer, fix, options.autoPauseSpeedMps);
+  const thresholdMps = options.autoPause ? options.autoPauseSpeedMps : MIN_DETECTED_SPEED_MPS;
+  const { speedometer, step } = measureStep(recording.speedometer, fix, thresholdMps);
   recording.speedometer = speedometer;
   advanceClock(draft, fix.timestampMs, step.durationS);
   if (recording.phase !== 'active') return;

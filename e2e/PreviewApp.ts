@@ -6,18 +6,19 @@ import { auditScreen } from './auditScreen';
 
 declare const devControls: DevControls;
 
-const PORTRAIT_VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 360, height: 640 },
+/** Screen sizes with the insets of their status bar, cut-out and home bar. */
+const PORTRAIT_DEVICES = [
+  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  { width: 360, height: 640, insets: { top: 24 } },
 ];
-const WIDE_VIEWPORTS = [
-  { width: 844, height: 390 },
-  { width: 640, height: 360 },
-  { width: 820, height: 1180 },
+const WIDE_DEVICES = [
+  { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
+  { width: 640, height: 360, insets: { top: 24 } },
+  { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
 ];
 /** Longer than Paper's dialog and snackbar animations. */
 const ANIMATION_TIMEOUT_MS = 400;
-const LAYOUT_TIMEOUT_MS = 150;
+const LAYOUT_TIMEOUT_MS = 200;
 
 /** Drives the exported dev entry as a rider would. */
 export class PreviewApp {
@@ -109,17 +110,19 @@ export class PreviewApp {
    * adds two landscape sizes and a tablet.
    */
   async capture(name: string, { isWide = false } = {}) {
+    const session = await this.page.context().newCDPSession(this.page);
     await this.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-    for (const viewport of [...PORTRAIT_VIEWPORTS, ...(isWide ? WIDE_VIEWPORTS : [])]) {
-      await this.page.setViewportSize(viewport);
+    for (const { insets, ...size } of [...PORTRAIT_DEVICES, ...(isWide ? WIDE_DEVICES : [])]) {
+      await this.page.setViewportSize(size);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
       for (const colorScheme of ['light', 'dark'] as const) {
         await this.page.emulateMedia({ colorScheme });
         await this.page.waitForTimeout(LAYOUT_TIMEOUT_MS);
-        const path = `screenshots/${name}.${viewport.width}.${colorScheme}.png`;
+        const path = `screenshots/${name}.${size.width}.${colorScheme}.png`;
         await this.page.screenshot({ path });
         expect.soft(await this.page.evaluate(auditScreen), path).toEqual([]);
       }
     }
-    await this.page.setViewportSize(PORTRAIT_VIEWPORTS[0]);
+    await this.page.setViewportSize(PORTRAIT_DEVICES[0]);
   }
 }

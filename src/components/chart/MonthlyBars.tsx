@@ -8,6 +8,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { spacing, typography } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { joinMeasurement } from '@/lib/format/numberFormatter';
 import { convertToUnit } from '@/lib/format/units';
 import type { CalendarMonth, MonthlyDistance } from '@/lib/vehicles/monthlyDistances';
@@ -39,7 +40,10 @@ export function MonthlyBars({ months, selectedMonth, onSelect }: MonthlyBarsProp
     .nice(4);
   const [, axisMaximum] = getY.domain();
   const ticks = [axisMaximum, axisMaximum / 2, 0];
-  const columnPercent = 100 / months.length;
+  // react-native-svg caches the path of a percentage length, which would not follow a rotation.
+  const { size, onLayout } = useLayoutSize();
+  const width = size?.width ?? 0;
+  const columnWidth = width / months.length;
 
   return (
     <Row style={styles.chart}>
@@ -50,10 +54,10 @@ export function MonthlyBars({ months, selectedMonth, onSelect }: MonthlyBarsProp
           </AppText>
         ))}
       </View>
-      <Fill>
-        <Svg aria-hidden width="100%" height={PLOT_HEIGHT} style={styles.plot}>
+      <Fill onLayout={onLayout}>
+        <Svg aria-hidden width={width} height={PLOT_HEIGHT} style={styles.plot}>
           {ticks.map(getY).map((y) => (
-            <Line key={y} x1="0%" x2="100%" y1={y} y2={y} stroke={colors.outlineVariant} />
+            <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.outlineVariant} />
           ))}
           {months.map(({ month }, index) => {
             if (values[index] === 0) return null;
@@ -61,9 +65,9 @@ export function MonthlyBars({ months, selectedMonth, onSelect }: MonthlyBarsProp
             return (
               <Rect
                 key={month}
-                x={`${(index + (1 - BAR_WIDTH_FRACTION) / 2) * columnPercent}%`}
+                x={(index + (1 - BAR_WIDTH_FRACTION) / 2) * columnWidth}
                 y={getY(0) - height}
-                width={`${BAR_WIDTH_FRACTION * columnPercent}%`}
+                width={BAR_WIDTH_FRACTION * columnWidth}
                 height={height}
                 rx={BAR_RADIUS}
                 fill={month === selectedMonth ? colors.primary : colors.outline}

@@ -1,27 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/common/Button';
 import { Divider, ListCard } from '@/components/common/Card';
 import { FormContent } from '@/components/common/FormContent';
 import { DateField, SwitchField, TextField } from '@/components/common/FormFields';
 import { Fill, Row } from '@/components/common/Row';
+import { UpdateOdometerButton } from '@/components/vehicle/UpdateOdometerButton';
 import { insertFuelEntry, updateFuelEntry } from '@/db/fuelEntryRepository';
 import { useFillUpForm } from '@/hooks/useFillUpForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useFormScreen } from '@/hooks/useFormScreen';
 import type { FillUpFormData } from '@/hooks/useFuelEntries';
 import { useServices } from '@/hooks/useServices';
-import { useSetOdometer } from '@/hooks/useVehicles';
-import { joinMeasurement } from '@/lib/format/numberFormatter';
 import { DeleteFillUpButton } from './DeleteFillUpButton';
 
 export function FillUpForm(formData: FillUpFormData): ReactElement {
   const { vehicle, editedEntry } = formData;
-  const { units, currencySymbol, formatOdometer } = useFormatter();
+  const { units, currencySymbol } = useFormatter();
   const { createId } = useServices().adapters;
   const { form, readingAboveTotalM } = useFillUpForm(formData);
   const { control } = form;
-  const setOdometer = useSetOdometer(vehicle.id);
   const formScreen = useFormScreen(
     form,
     (sql, fillUp) =>
@@ -64,11 +61,10 @@ export function FillUpForm(formData: FillUpFormData): ReactElement {
         inputMode="decimal"
       />
       {readingAboveTotalM !== null && (
-        <Button
-          label={`Update odometer to ${joinMeasurement(formatOdometer(readingAboveTotalM))}`}
-          variant="tonal"
-          isBusy={setOdometer.isPending}
-          onPress={() => setOdometer.run(readingAboveTotalM)}
+        <UpdateOdometerButton
+          vehicleId={vehicle.id}
+          readingM={readingAboveTotalM}
+          onUpdated={() => form.clearErrors('odometerM')}
         />
       )}
       <ListCard>

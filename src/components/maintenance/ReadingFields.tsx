@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { Button } from '@/components/common/Button';
 import { DateField, TextField } from '@/components/common/FormFields';
+import { UpdateOdometerButton } from '@/components/vehicle/UpdateOdometerButton';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLiveOdometer } from '@/hooks/useLiveOdometer';
-import { useSetOdometer } from '@/hooks/useVehicles';
-import { joinMeasurement } from '@/lib/format/numberFormatter';
 import { createOdometerField } from '@/lib/forms/numberFields';
-import { isAboveOdometer, type ReadingInput } from '@/lib/maintenance/readingFields';
+import type { ReadingInput } from '@/lib/maintenance/readingFields';
 import type { VehicleWithTotals } from '@/lib/models';
+import { isAboveTotal } from '@/lib/vehicles/odometerReading';
 
 interface ReadingFieldsProps {
   vehicle: VehicleWithTotals;
@@ -24,7 +23,6 @@ export function ReadingFields({
 }: ReadingFieldsProps): ReactElement {
   const formatter = useFormatter();
   const odometerM = useLiveOdometer(vehicle);
-  const setOdometer = useSetOdometer(vehicle.id);
   const { control, clearErrors } = useFormContext<ReadingInput>();
   const { field, fieldState } = useController({ control, name: 'odometerM' });
   const readingM = createOdometerField(formatter, null).schema.safeParse(field.value).data;
@@ -39,16 +37,15 @@ export function ReadingFields({
         suffix={formatter.units.distance.symbol}
         inputMode="decimal"
       />
-      {fieldState.invalid && readingM !== undefined && isAboveOdometer(readingM, odometerM) && (
-        <Button
-          label={`Update odometer to ${joinMeasurement(formatter.formatOdometer(readingM))}`}
-          variant="tonal"
-          isBusy={setOdometer.isPending}
-          onPress={async () => {
-            if (await setOdometer.run(readingM)) clearErrors('odometerM');
-          }}
-        />
-      )}
+      {fieldState.invalid &&
+        readingM !== undefined &&
+        isAboveTotal(readingM, odometerM, formatter.units.distance) && (
+          <UpdateOdometerButton
+            vehicleId={vehicle.id}
+            readingM={readingM}
+            onUpdated={() => clearErrors('odometerM')}
+          />
+        )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { createNoteField } from '@/lib/forms/noteField';
 import { createCostField, createNumberField, createOdometerField } from '@/lib/forms/numberFields';
 import type { CalendarDate } from '@/lib/models';
 import { MAX_FUEL_VOLUME_L } from '@/lib/vehicles/limits';
+import { describeAboveTotal } from '@/lib/vehicles/odometerReading';
 import type { FillUp } from './fillUp';
 import { checkReading, type OdometerContext, type ReadingCheck } from './odometerRules';
 
@@ -87,13 +88,12 @@ function createVolumeField(formatter: Formatter, storedL: number | null): FormFi
 }
 
 function describeFault(
-  { formatOdometer, formatDate }: Formatter,
+  formatter: Formatter,
   fault: Exclude<ReadingCheck, { kind: 'valid' }>,
   totalOdometerM: number,
 ): string {
-  if (fault.kind === 'aboveTotal') {
-    return `That is above this vehicle's odometer, ${joinMeasurement(formatOdometer(totalOdometerM))}.`;
-  }
+  if (fault.kind === 'aboveTotal') return describeAboveTotal(formatter, totalOdometerM);
+  const { formatOdometer, formatDate } = formatter;
   const { odometerM, date } = fault.neighbour;
   const bound = fault.kind === 'belowEarlier' ? 'at least' : 'at most';
   return `Must be ${bound} ${joinMeasurement(formatOdometer(odometerM))}, your ${formatDate(date, 'day')} fill-up.`;

@@ -1,9 +1,7 @@
-import { convertToUnit, METRES_PER_KILOMETRE, type Unit } from '@/lib/format/units';
+import type { Unit } from '@/lib/format/units';
 import type { CalendarDate, FuelEntry } from '@/lib/models';
+import { isAboveTotal, roundReading } from '@/lib/vehicles/odometerReading';
 import { compareFillUps } from './fillUp';
-
-/** How far a reading may exceed the total odometer, which GPS measures a little short. */
-const MAX_EXCESS_M = METRES_PER_KILOMETRE;
 
 export interface OdometerContext {
   /** All entries of the vehicle. */
@@ -30,7 +28,7 @@ export function checkReading(
   const isUnchanged = readingM === editedEntry?.odometerM;
   if (isUnchanged && date === editedEntry.date) return { kind: 'valid', odometerM: readingM };
 
-  const round = (distanceM: number): number => Math.round(convertToUnit(distanceM, distanceUnit));
+  const round = (distanceM: number): number => roundReading(distanceM, distanceUnit);
   const reading = round(readingM);
   const { earlier, later } = findNeighbours(date, context);
   if (earlier && reading < round(earlier.odometerM)) {
@@ -40,7 +38,7 @@ export function checkReading(
 
   // A deleted ride can leave the total below a stored reading, which stays valid.
   const isStoredReading = editedEntry !== null && reading === round(editedEntry.odometerM);
-  if (!isStoredReading && reading > round(totalOdometerM + MAX_EXCESS_M)) {
+  if (!isStoredReading && isAboveTotal(readingM, totalOdometerM, distanceUnit)) {
     return { kind: 'aboveTotal' };
   }
 

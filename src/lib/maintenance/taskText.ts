@@ -1,7 +1,7 @@
 import type { DateFormatter } from '@/lib/format/dateFormatter';
 import { formatCount, joinMeasurement, type NumberFormatter } from '@/lib/format/numberFormatter';
-import { convertToUnit } from '@/lib/format/units';
 import type { MaintenanceTask } from '@/lib/models';
+import { roundReading } from '@/lib/vehicles/odometerReading';
 import type { IntervalProgress, TaskProgress } from './taskProgress';
 
 /** Longer periods are given in months. */
@@ -22,7 +22,7 @@ export function describeRemainder(formatter: NumberFormatter, progress: Interval
     return dayCount === 0 ? 'due today' : `${prefix} ${formatPeriod(formatter, dayCount)}`;
   }
   const distanceM = Math.abs(progress.remainingM);
-  if (Math.round(convertToUnit(distanceM, formatter.units.distance)) === 0) return 'due now';
+  if (roundReading(distanceM, formatter.units.distance) === 0) return 'due now';
   return `${prefix} ${joinMeasurement(formatter.formatOdometer(distanceM))}`;
 }
 

@@ -117,6 +117,17 @@ describe('an edited entry', () => {
     });
   });
 
+  it('can move after the entry of another day', () => {
+    const result = submit({ date: '2026-01-24', odometerM: '1700' }, { editedEntry });
+    expect(result).toMatchObject({ date: '2026-01-24', odometerM: 1_700_000 });
+  });
+
+  it('can move past an entry with the same day and reading', () => {
+    const partialEntry = { ...editedEntry, id: 'partial', fullTank: false };
+    const options = { entries: [...ENTRIES, partialEntry], editedEntry: partialEntry };
+    expect(submit({ odometerM: '1400' }, options)).toMatchObject({ odometerM: 1_400_000 });
+  });
+
   it('is checked again when only its date changes', () => {
     expect(submit({ date: '2026-01-30' }, { editedEntry })).toMatch('at least 1,600 km');
   });

@@ -1,7 +1,6 @@
 import type { Unit } from '@/lib/format/units';
 import type { CalendarDate, FuelEntry } from '@/lib/models';
 import { isAboveTotal, roundReading } from '@/lib/vehicles/odometerReading';
-import { compareFillUps } from './fillUp';
 
 export interface OdometerContext {
   /** All entries of the vehicle. */
@@ -51,15 +50,16 @@ export function checkReading(
 
 /**
  * Returns the highest reading before the entry and the lowest after it. On its own day, a new entry
- * comes last, and an edited one keeps its position.
+ * comes last and an edited one keeps its position; one that moves there can take any position.
  */
 function findNeighbours(
   date: CalendarDate,
   { entries, editedEntry }: OdometerContext,
 ): { earlier?: FuelEntry; later?: FuelEntry } {
   function compareToEntry(other: FuelEntry): number {
-    if (editedEntry) return compareFillUps(other, { ...editedEntry, date });
-    return other.date <= date ? -1 : 1;
+    if (other.date !== date) return other.date < date ? -1 : 1;
+    if (!editedEntry) return -1;
+    return editedEntry.date === date ? other.odometerM - editedEntry.odometerM : 0;
   }
 
   const others = entries

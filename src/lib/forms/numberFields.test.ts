@@ -1,3 +1,5 @@
+import { createNumberFormatter } from '@/lib/format/numberFormatter';
+import { getDefaultSettings } from '@/lib/settings';
 import { imperialFormatter, metricFormatter } from '@test/builders/formatterFixtures';
 import { getErrorMessages } from '@test/getErrorMessages';
 import { createCostField, createOdometerField } from './numberFields';
@@ -47,6 +49,15 @@ describe('cost field', () => {
     [' ', null],
   ])('parses "%s" as %s', (text, expectedCost) => {
     expect(schema.parse(text)).toBe(expectedCost);
+  });
+
+  test.each([
+    ['KWD', 4.25],
+    ['JPY', 4250],
+  ])('parses "4.250" in %s as %s', (currencyCode, expectedCost) => {
+    const locale = { languageTag: 'en', regionCode: null, currencyCode, uses24HourClock: true };
+    const formatter = createNumberFormatter(locale, getDefaultSettings(null));
+    expect(createCostField(formatter, null).schema.parse('4.250')).toBe(expectedCost);
   });
 
   test('rejects a negative cost', () => {

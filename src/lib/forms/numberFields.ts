@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { joinMeasurement, type NumberFormatter } from '@/lib/format/numberFormatter';
 import { type LoneSeparatorRole, parseDecimal } from '@/lib/format/parseDecimal';
 import { convertFromUnit, convertToUnit, type Unit } from '@/lib/format/units';
-import { MAX_ODOMETER_M } from '@/lib/vehicles/limits';
+import { MAX_FUEL_VOLUME_L, MAX_ODOMETER_M } from '@/lib/vehicles/limits';
 import { type FormField, keepStoredValue } from './formField';
 
 /** Above any bill for a vehicle in any currency. */
@@ -73,13 +73,29 @@ export function createOdometerField(
   return createNumberField(formatter, storedM, getOdometerRules(formatter));
 }
 
+/** Returns the rules of a fuel volume: litres or gallons, stored in litres. */
+export function getVolumeRules(formatter: NumberFormatter): NumberRules {
+  const unit = formatter.units.volume;
+  // Rounded down, so that the limit in the message is itself valid.
+  const maxVolume = Math.floor(convertToUnit(MAX_FUEL_VOLUME_L, unit));
+  return {
+    unit,
+    maxFractionDigits: 3,
+    loneSeparatorRole: 'decimal',
+    isInRange: (volumeL) => volumeL > 0 && volumeL <= MAX_FUEL_VOLUME_L,
+    errorMessage: `Enter more than 0, up to ${formatter.formatNumber(maxVolume)} ${unit.symbol}.`,
+  };
+}
+
 export function createCostField(
   formatter: NumberFormatter,
   storedCost: number | null,
 ): FormField<number | null> {
+  // In a currency with three decimals, such as the Kuwaiti dinar, "4.250" is not 4250.
+  const hasThreeDecimals = /\p{Nd}{3}/u.test(formatter.formatCost(0));
   return createOptionalNumberField(formatter, storedCost, {
-    maxFractionDigits: 2,
-    loneSeparatorRole: 'thousands',
+    maxFractionDigits: hasThreeDecimals ? 3 : 2,
+    loneSeparatorRole: hasThreeDecimals ? 'decimal' : 'thousands',
     isInRange: (cost) => cost <= MAX_COST,
     errorMessage: `Enter a cost from 0 to ${formatter.formatNumber(MAX_COST)}.`,
   });

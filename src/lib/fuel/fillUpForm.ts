@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import type { DateFormatter } from '@/lib/format/dateFormatter';
 import { joinMeasurement, type NumberFormatter } from '@/lib/format/numberFormatter';
-import { convertToUnit } from '@/lib/format/units';
 import { createDateField } from '@/lib/forms/dateField';
-import type { FormField } from '@/lib/forms/formField';
 import { createNoteField } from '@/lib/forms/noteField';
-import { createCostField, createNumberField, createOdometerField } from '@/lib/forms/numberFields';
+import {
+  createCostField,
+  createNumberField,
+  createOdometerField,
+  getVolumeRules,
+} from '@/lib/forms/numberFields';
 import type { CalendarDate } from '@/lib/models';
-import { MAX_FUEL_VOLUME_L } from '@/lib/vehicles/limits';
 import { describeAboveTotal } from '@/lib/vehicles/odometerReading';
 import type { FillUp } from './fillUp';
 import { checkReading, type OdometerContext, type ReadingCheck } from './odometerRules';
@@ -37,7 +39,11 @@ export function defineFillUpForm(formatter: Formatter, context: FillUpFormContex
   const { editedEntry: entry, totalOdometerM } = context;
   const odometerContext = { ...context, distanceUnit: formatter.units.distance };
   const dateField = createDateField(entry?.date ?? null, context.today);
-  const volumeField = createVolumeField(formatter, entry?.volumeL ?? null);
+  const volumeField = createNumberField(
+    formatter,
+    entry?.volumeL ?? null,
+    getVolumeRules(formatter),
+  );
   const costField = createCostField(formatter, entry?.cost ?? null);
   const readingField = createOdometerField(formatter, entry?.odometerM ?? context.initialOdometerM);
   const noteField = createNoteField(entry?.note ?? null);
@@ -73,18 +79,6 @@ export function defineFillUpForm(formatter: Formatter, context: FillUpFormContex
       return checkReading(readingM, date, odometerContext).kind === 'aboveTotal' ? readingM : null;
     },
   };
-}
-
-function createVolumeField(formatter: Formatter, storedL: number | null): FormField<number> {
-  const unit = formatter.units.volume;
-  const maxVolume = Math.floor(convertToUnit(MAX_FUEL_VOLUME_L, unit));
-  return createNumberField(formatter, storedL, {
-    unit,
-    maxFractionDigits: 3,
-    loneSeparatorRole: 'decimal',
-    isInRange: (volumeL) => volumeL > 0 && volumeL <= MAX_FUEL_VOLUME_L,
-    errorMessage: `Enter more than 0, up to ${formatter.formatNumber(maxVolume)} ${unit.symbol}.`,
-  });
 }
 
 function describeFault(

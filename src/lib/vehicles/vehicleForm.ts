@@ -1,10 +1,14 @@
 import { z } from 'zod';
-import { joinMeasurement, type NumberFormatter } from '@/lib/format/numberFormatter';
-import { type FormDefinition, type FormField, keepStoredValue } from '@/lib/forms/formField';
+import type { NumberFormatter } from '@/lib/format/numberFormatter';
+import { type FormDefinition, keepStoredValue } from '@/lib/forms/formField';
 import { createNameSchema } from '@/lib/forms/nameSchema';
-import { createOptionalNumberField, getOdometerRules } from '@/lib/forms/numberFields';
+import {
+  createOptionalNumberField,
+  getOdometerRules,
+  getVolumeRules,
+} from '@/lib/forms/numberFields';
 import { type Vehicle, VEHICLE_TYPES, type VehicleType } from '@/lib/models';
-import { MAX_FUEL_VOLUME_L, MAX_VEHICLE_NAME_LENGTH } from './limits';
+import { MAX_VEHICLE_NAME_LENGTH } from './limits';
 import { isVehicleNameTaken } from './vehicleName';
 
 export interface VehicleInput {
@@ -33,20 +37,6 @@ export function createVehicleNameSchema(takenNames: readonly string[]): z.ZodStr
   );
 }
 
-function createTankField(
-  formatter: NumberFormatter,
-  storedL: number | null,
-): FormField<number | null> {
-  const maximumText = joinMeasurement(formatter.formatVolume(MAX_FUEL_VOLUME_L));
-  return createOptionalNumberField(formatter, storedL, {
-    unit: formatter.units.volume,
-    maxFractionDigits: 2,
-    loneSeparatorRole: 'decimal',
-    isInRange: (volumeL) => volumeL > 0 && volumeL <= MAX_FUEL_VOLUME_L,
-    errorMessage: `Enter a size above 0 and up to ${maximumText}, or leave it empty.`,
-  });
-}
-
 /** Defines the form that edits `vehicle`, or that adds one when `vehicle` is null. */
 export function defineVehicleForm(
   formatter: NumberFormatter,
@@ -61,7 +51,11 @@ export function defineVehicleForm(
     vehicle?.startOdometerM ?? null,
     getOdometerRules(formatter),
   );
-  const tank = createTankField(formatter, vehicle?.tankCapacityL ?? null);
+  const tank = createOptionalNumberField(
+    formatter,
+    vehicle?.tankCapacityL ?? null,
+    getVolumeRules(formatter),
+  );
 
   return {
     defaultValues: {

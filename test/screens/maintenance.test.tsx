@@ -108,6 +108,18 @@ describe('records', () => {
     expect(screen.getByText('Due in 600 km')).toBeOnTheScreen();
   });
 
+  test('Mark done during a ride leaves exactly one interval', async () => {
+    const { ride } = await renderWithTasks({ url: '/', tasks: [overdueTask] });
+    await press('Start');
+    await ride(50, 101);
+    await openTab('Vehicles');
+    await press(/Chain lube overdue by 55 km$/);
+    await openTab('Service');
+    await press('Mark done');
+    await press('Save');
+    expect(screen.getByText('Due in 600 km')).toBeOnTheScreen();
+  });
+
   test('editing a record moves the due reading', async () => {
     await renderWithTasks({ tasks: [overdueTask], records: [buildRecord()] });
     await press(/^Chain lube, 15 Jun 2026/);

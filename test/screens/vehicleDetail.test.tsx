@@ -1,6 +1,6 @@
 import { listVehicles } from '@/db/vehicleRepository';
 import { buildRide, buildVehicle } from '@test/builders/records';
-import { fill, press, renderApp, screen } from '@test/renderApp';
+import { fill, openTab, press, renderApp, screen } from '@test/renderApp';
 
 const rides = [
   buildRide({ id: 'january', distanceM: 10_400 }),
@@ -19,6 +19,15 @@ test('Stats shows the odometer, totals and records', async () => {
   expect(screen.getByLabelText('Moving time: 1 h')).toBeOnTheScreen();
   expect(screen.getByLabelText('Longest ride: 80.0 km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Top speed: 43 km/h')).toBeOnTheScreen();
+});
+
+test('Stats names the distance that a running ride will add', async () => {
+  const { ride } = await renderApp({ url: '/', vehicles: [buildVehicle()] });
+  await press('Start');
+  await ride(50, 101);
+  await openTab('Vehicles');
+  await press(/^Ténéré 700, Motorcycle/);
+  expect(screen.getByText('Your ride in progress adds 5.0 km when you save it.')).toBeOnTheScreen();
 });
 
 test('an unknown id shows the not-found state', async () => {

@@ -4,6 +4,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryContent } from '@/components/common/QueryContent';
 import { ScreenContent, ScreenFooter } from '@/components/common/Screen';
+import { useLiveOdometer } from '@/hooks/useLiveOdometer';
 import { useMaintenanceLog } from '@/hooks/useMaintenance';
 import { useToday } from '@/hooks/useToday';
 import { listTaskProgress } from '@/lib/maintenance/taskProgress';
@@ -12,7 +13,7 @@ import { RecordHistory } from './RecordHistory';
 import { TaskCard } from './TaskCard';
 
 export function MaintenanceTab({ vehicle }: { vehicle: VehicleWithTotals }): ReactElement {
-  const now = { date: useToday(), odometerM: vehicle.totalOdometerM };
+  const now = { date: useToday(), odometerM: useLiveOdometer(vehicle) };
   return (
     <>
       <QueryContent query={useMaintenanceLog(vehicle.id)} skeletonHeights={[208, 208]}>

@@ -60,6 +60,7 @@ export function OdometerCard({ vehicle }: { vehicle: VehicleWithTotals }): React
   const [isUpdating, setIsUpdating] = useState(false);
   const startText = joinMeasurement(formatter.formatOdometer(vehicle.startOdometerM));
   const recordedText = joinMeasurement(formatter.formatDistance(vehicle.appDistanceM));
+  const unsavedDistanceM = useLiveOdometer(vehicle) - vehicle.totalOdometerM;
   return (
     <Card style={styles.card}>
       <Figure
@@ -68,6 +69,9 @@ export function OdometerCard({ vehicle }: { vehicle: VehicleWithTotals }): React
         size="large"
       />
       <AppText variant="secondary">{`${startText} at start + ${recordedText} recorded`}</AppText>
+      {unsavedDistanceM > 0 && (
+        <AppText variant="secondary">{`Your ride in progress adds ${joinMeasurement(formatter.formatDistance(unsavedDistanceM))} when you save it.`}</AppText>
+      )}
       <Button
         label="Update odometer"
         icon="counter"

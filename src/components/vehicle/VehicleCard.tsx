@@ -11,6 +11,7 @@ import { TaskStatusLine } from '@/components/maintenance/TaskStatusLine';
 import { spacing, touchTargets } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useFuelSummary } from '@/hooks/useFuelSummary';
+import { useLiveOdometer } from '@/hooks/useLiveOdometer';
 import { useMostUrgentTask } from '@/hooks/useMaintenance';
 import { formatCount, joinMeasurement } from '@/lib/format/numberFormatter';
 import { describeTask } from '@/lib/maintenance/taskText';
@@ -24,7 +25,7 @@ const MAX_HEADER_TEXT_SCALE = 1.4;
 export function VehicleCard({ vehicle }: { vehicle: VehicleWithTotals }): ReactElement {
   const formatter = useFormatter();
   const { avgConsumptionLPer100Km } = useFuelSummary(vehicle);
-  const urgentTask = useMostUrgentTask(vehicle.id, vehicle.totalOdometerM);
+  const urgentTask = useMostUrgentTask(vehicle.id, useLiveOdometer(vehicle));
   const typeDisplay = VEHICLE_TYPE_DISPLAY[vehicle.type];
   const odometer = formatter.formatOdometer(vehicle.totalOdometerM);
   const buttonCount = vehicle.motorised ? 2 : 1;

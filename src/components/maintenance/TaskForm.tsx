@@ -66,10 +66,13 @@ export function TaskForm({ vehicle, log, task }: TaskFormProps): ReactElement {
   const [name, monthsText] = useWatch({ control, name: ['name', 'intervalMonths'] });
   const recordCount = log.records.filter(({ taskId }) => taskId === task?.id).length;
 
-  const formScreen = useFormScreen(form, (sql, details: TaskDetails) =>
-    task
-      ? updateMaintenanceTask(sql, task.id, details)
-      : insertMaintenanceTask(sql, { ...details, id: createId(), vehicleId: vehicle.id }),
+  const formScreen = useFormScreen(
+    form,
+    (sql, details: TaskDetails) =>
+      task
+        ? updateMaintenanceTask(sql, task.id, details)
+        : insertMaintenanceTask(sql, { ...details, id: createId(), vehicleId: vehicle.id }),
+    'Reminder saved',
   );
 
   // The error for two blank intervals is on the distance field, and entering months resolves it.

@@ -8,17 +8,16 @@ import { iconSizes, spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { TaskProgress } from '@/lib/maintenance/taskProgress';
 import { describeTask } from '@/lib/maintenance/taskText';
-import { TASK_STATUS_DISPLAY } from './taskStatuses';
+import { getReminderTone, TASK_STATUS_DISPLAY } from './taskStatuses';
 
-/** One line of a vehicle's card. It is muted while the task needs no attention. */
+/** One line of a vehicle's card. */
 export function TaskStatusLine({ progress }: { progress: TaskProgress }): ReactElement {
   const formatter = useFormatter();
   const { status } = progress.intervals[0];
-  const { icon, tone } = TASK_STATUS_DISPLAY[status];
-  const color = TONES[status === 'ok' ? 'neutral' : tone].content;
+  const color = TONES[getReminderTone(status)].content;
   return (
     <Row style={styles.line}>
-      <Icon name={icon} size={iconSizes.small} color={color} />
+      <Icon name={TASK_STATUS_DISPLAY[status].icon} size={iconSizes.small} color={color} />
       <Fill>
         <AppText variant="bodyStrong" color={color}>
           {describeTask(formatter, progress)}

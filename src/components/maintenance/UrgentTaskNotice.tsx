@@ -3,7 +3,7 @@ import { Notice } from '@/components/common/Notice';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMostUrgentTask } from '@/hooks/useMaintenance';
 import { describeTask } from '@/lib/maintenance/taskText';
-import { TASK_STATUS_DISPLAY } from './taskStatuses';
+import { getReminderTone, TASK_STATUS_DISPLAY } from './taskStatuses';
 
 interface UrgentTaskNoticeProps {
   vehicleId: string;
@@ -11,14 +11,20 @@ interface UrgentTaskNoticeProps {
   odometerM: number;
 }
 
-/** Names the vehicle's most urgent task, if that is due soon or overdue. */
+/** Names the vehicle's most urgent task, if it has any. */
 export function UrgentTaskNotice({
   vehicleId,
   odometerM,
 }: UrgentTaskNoticeProps): ReactElement | null {
   const formatter = useFormatter();
   const progress = useMostUrgentTask(vehicleId, odometerM);
-  if (!progress || progress.intervals[0].status === 'ok') return null;
-  const { icon, tone } = TASK_STATUS_DISPLAY[progress.intervals[0].status];
-  return <Notice icon={icon} tone={tone} title={describeTask(formatter, progress)} />;
+  if (!progress) return null;
+  const { status } = progress.intervals[0];
+  return (
+    <Notice
+      icon={TASK_STATUS_DISPLAY[status].icon}
+      tone={getReminderTone(status)}
+      title={describeTask(formatter, progress)}
+    />
+  );
 }

@@ -10,3 +10,8 @@ export const TASK_STATUS_DISPLAY: Record<
   dueSoon: { label: 'Due soon', icon: 'wrench-outline', tone: 'warning' },
   overdue: { label: 'Overdue', icon: 'alert-circle-outline', tone: 'error' },
 };
+
+/** The tone of a task that is named outside the Service tab: muted until it needs attention. */
+export function getReminderTone(status: TaskStatus): Tone {
+  return status === 'ok' ? 'neutral' : TASK_STATUS_DISPLAY[status].tone;
+}

@@ -7,13 +7,15 @@ import { Row } from '@/components/common/Row';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLiveOdometer } from '@/hooks/useLiveOdometer';
-import { formatCostPerDistance, formatRange } from '@/lib/fuel/fuelFigures';
+import {
+  formatAverageConsumption,
+  formatCostPerDistance,
+  formatRange,
+} from '@/lib/fuel/fuelFigures';
 import type { FuelSummary } from '@/lib/fuel/fuelSummary';
 import { getRangeLeftM } from '@/lib/fuel/range';
 import type { FuelEntry, VehicleWithTotals } from '@/lib/models';
 import { ConsumptionTrend } from './ConsumptionTrend';
-
-const UNKNOWN_FIGURE = '–';
 
 interface FuelSummaryCardProps {
   vehicle: VehicleWithTotals;
@@ -25,11 +27,12 @@ export function FuelSummaryCard({ vehicle, entries, summary }: FuelSummaryCardPr
   const formatter = useFormatter();
   const { intervals, avgConsumptionLPer100Km, costPerMetre, range } = summary;
   const rangeLeftM = getRangeLeftM(range, useLiveOdometer(vehicle));
+  const average = formatAverageConsumption(formatter, avgConsumptionLPer100Km);
 
   if (avgConsumptionLPer100Km === null) {
     return (
       <Card>
-        <Figure label="Average" size="large" value={UNKNOWN_FIGURE} />
+        <Figure label="Average" size="large" value={average} />
         <AppText variant="secondary">
           Consumption appears once you have logged two full tanks in a row.
         </AppText>
@@ -41,12 +44,7 @@ export function FuelSummaryCard({ vehicle, entries, summary }: FuelSummaryCardPr
   return (
     <Card>
       <Row style={styles.mainFigures}>
-        <Figure
-          label="Average"
-          size="large"
-          value={formatter.formatConsumption(avgConsumptionLPer100Km)}
-          style={styles.mainFigure}
-        />
+        <Figure label="Average" size="large" value={average} style={styles.mainFigure} />
         {rangeLeftM !== null && (
           <Figure
             label="Range left"

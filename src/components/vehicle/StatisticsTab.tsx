@@ -10,7 +10,7 @@ import { useFuelSummary } from '@/hooks/useFuelSummary';
 import { useVehicleStatistics } from '@/hooks/useVehicles';
 import { formatDuration } from '@/lib/format/duration';
 import type { Measurement } from '@/lib/format/numberFormatter';
-import { formatCostPerDistance } from '@/lib/fuel/fuelFigures';
+import { formatAverageConsumption, formatCostPerDistance } from '@/lib/fuel/fuelFigures';
 import type { VehicleWithTotals } from '@/lib/models';
 import { SECONDS_PER_HOUR } from '@/lib/time';
 import { ArchivedNotice } from './ArchivedNotice';
@@ -18,7 +18,6 @@ import { OdometerCard } from './OdometerCard';
 
 /** From this total on, minutes are omitted. */
 const WHOLE_HOURS_THRESHOLD = 10;
-const NO_FIGURE = '–';
 
 function formatMovingTime(formatter: Formatter, durationS: number): Measurement | string {
   const hours = durationS / SECONDS_PER_HOUR;
@@ -54,16 +53,14 @@ function TotalsCard({ vehicle, statistics }: TotalsCardProps): ReactElement {
         <Figure label="Longest ride" value={formatter.formatDistance(statistics.longestRideM)} />
         <Figure label="Top speed" value={formatter.formatSpeed(statistics.maxSpeedMps)} />
       </FigureRow>
-      {consumption !== null && (
+      {vehicle.motorised && (
         <>
           <Divider />
           <FigureRow>
-            <Figure label="Consumption" value={formatter.formatConsumption(consumption)} />
+            <Figure label="Consumption" value={formatAverageConsumption(formatter, consumption)} />
             <Figure
               label={`Cost per ${formatter.units.distance.symbol}`}
-              value={
-                costPerMetre === null ? NO_FIGURE : formatCostPerDistance(formatter, costPerMetre)
-              }
+              value={formatCostPerDistance(formatter, costPerMetre)}
             />
           </FigureRow>
         </>

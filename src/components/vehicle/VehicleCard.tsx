@@ -14,6 +14,7 @@ import { useFuelSummary } from '@/hooks/useFuelSummary';
 import { useLiveOdometer } from '@/hooks/useLiveOdometer';
 import { useMostUrgentTask } from '@/hooks/useMaintenance';
 import { formatCount, joinMeasurement } from '@/lib/format/numberFormatter';
+import { formatAverageConsumption } from '@/lib/fuel/fuelFigures';
 import { describeTask } from '@/lib/maintenance/taskText';
 import type { VehicleWithTotals } from '@/lib/models';
 import { openVehicleDetail, openVehicleForm } from './vehicleRoutes';
@@ -69,8 +70,11 @@ export function VehicleCard({ vehicle }: { vehicle: VehicleWithTotals }): ReactE
             value={formatter.formatDistance(vehicle.appDistanceM)}
             style={styles.appDistance}
           />
-          {avgConsumptionLPer100Km !== null && (
-            <Figure label="Average" value={formatter.formatConsumption(avgConsumptionLPer100Km)} />
+          {vehicle.motorised && (
+            <Figure
+              label="Average"
+              value={formatAverageConsumption(formatter, avgConsumptionLPer100Km)}
+            />
           )}
         </Row>
         {urgentTask && (

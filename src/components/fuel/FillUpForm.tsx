@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider, ListCard } from '@/components/common/Card';
 import { FormContent } from '@/components/common/FormContent';
 import { DateField, SwitchField, TextField } from '@/components/common/FormFields';
-import { Fill, Row } from '@/components/common/Row';
+import { Row } from '@/components/common/Row';
 import { UpdateOdometerButton } from '@/components/vehicle/UpdateOdometerButton';
 import { insertFuelEntry, updateFuelEntry } from '@/db/fuelEntryRepository';
 import { useFillUpForm } from '@/hooks/useFillUpForm';
@@ -13,12 +13,19 @@ import type { FillUpFormData } from '@/hooks/useFuelEntries';
 import { useServices } from '@/hooks/useServices';
 import { DeleteFillUpButton } from './DeleteFillUpButton';
 
+/** At the default text size. Volume and Cost get a line each when two of these do not fit. */
+const MIN_AMOUNT_WIDTH = 130;
+
 export function FillUpForm(formData: FillUpFormData): ReactElement {
   const { vehicle, editedEntry } = formData;
   const { units, currencySymbol } = useFormatter();
   const { createId } = useServices().adapters;
   const { form, readingAboveTotalM } = useFillUpForm(formData);
   const { control } = form;
+  const amountStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_AMOUNT_WIDTH * useWindowDimensions().fontScale,
+  };
   const formScreen = useFormScreen(
     form,
     (sql, fillUp) =>
@@ -32,7 +39,7 @@ export function FillUpForm(formData: FillUpFormData): ReactElement {
     <FormContent {...formScreen}>
       <DateField control={control} name="date" label="Date" />
       <Row style={styles.amounts}>
-        <Fill>
+        <View style={amountStyle}>
           <TextField
             control={control}
             name="volumeL"
@@ -40,8 +47,8 @@ export function FillUpForm(formData: FillUpFormData): ReactElement {
             suffix={units.volume.symbol}
             inputMode="decimal"
           />
-        </Fill>
-        <Fill>
+        </View>
+        <View style={amountStyle}>
           <TextField
             control={control}
             name="cost"
@@ -50,7 +57,7 @@ export function FillUpForm(formData: FillUpFormData): ReactElement {
             suffix={currencySymbol}
             inputMode="decimal"
           />
-        </Fill>
+        </View>
       </Row>
       <TextField
         control={control}
@@ -91,5 +98,5 @@ export function FillUpForm(formData: FillUpFormData): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  amounts: { alignItems: 'flex-start' },
+  amounts: { flexWrap: 'wrap', alignItems: 'flex-start' },
 });

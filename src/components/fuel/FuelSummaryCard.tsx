@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card, Divider } from '@/components/common/Card';
-import { Figure, FigureRow } from '@/components/common/Figure';
+import { Figure } from '@/components/common/Figure';
 import { Row } from '@/components/common/Row';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -43,14 +43,14 @@ export function FuelSummaryCard({ vehicle, entries, summary }: FuelSummaryCardPr
   const totalCost = entries.reduce((total, entry) => total + (entry.cost ?? 0), 0);
   return (
     <Card>
-      <Row style={styles.mainFigures}>
-        <Figure label="Average" size="large" value={average} style={styles.mainFigure} />
+      <Row style={styles.figures}>
+        <Figure label="Average" size="large" value={average} style={styles.figure} />
         {rangeLeftM !== null && (
           <Figure
             label="Range left"
             size="large"
             value={formatRange(formatter, rangeLeftM)}
-            style={styles.mainFigure}
+            style={styles.figure}
           />
         )}
       </Row>
@@ -65,13 +65,18 @@ export function FuelSummaryCard({ vehicle, entries, summary }: FuelSummaryCardPr
       {costPerMetre !== null && (
         <>
           <Divider />
-          <FigureRow>
+          <Row style={styles.figures}>
             <Figure
               label={`Cost per ${formatter.units.distance.symbol}`}
               value={formatCostPerDistance(formatter, costPerMetre)}
+              style={styles.figure}
             />
-            <Figure label="Total spent" value={formatter.formatCost(totalCost)} />
-          </FigureRow>
+            <Figure
+              label="Total spent"
+              value={formatter.formatCost(totalCost)}
+              style={styles.figure}
+            />
+          </Row>
         </>
       )}
     </Card>
@@ -79,7 +84,7 @@ export function FuelSummaryCard({ vehicle, entries, summary }: FuelSummaryCardPr
 }
 
 const styles = StyleSheet.create({
-  mainFigures: { flexWrap: 'wrap', gap: spacing.sm },
+  figures: { flexWrap: 'wrap', gap: spacing.sm },
   // Two columns like those of a `FigureRow`, except that a long figure moves to its own line.
-  mainFigure: { flexGrow: 1, minWidth: '48%' },
+  figure: { flexGrow: 1, minWidth: '48%' },
 });

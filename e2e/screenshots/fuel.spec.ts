@@ -54,6 +54,17 @@ test('fuel log and form', async ({ app }) => {
   await app.press('Delete fill-up');
   await app.capture('fuel-delete');
 
+  await app.press('Cancel');
+  await app.page.getByRole('switch', { name: /^Missed a fill-up/ }).click();
+  await app.press('Save');
+  await expect(app.getText('Fill-up saved')).toBeVisible();
+  await app.capture('fuel-log-after-gap');
+  await app
+    .getButton(/, Partial/)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await app.capture('fuel-log-rows');
+
   await app.restart('/fuel/deleted-entry');
   await app.capture('fuel-not-found');
 });

@@ -50,7 +50,7 @@ test('archive, restore and delete', async ({ app }) => {
   await app.press('Edit Golf');
   await app.fill('Name', 'Ténéré 700');
   await app.press('Save');
-  await app.getText('Archived').scrollIntoViewIfNeeded();
+  await app.getButton(/^Ténéré 700, [\d,]+ km · /).scrollIntoViewIfNeeded();
   await app.capture('vehicles-archived');
   await app.press(/^Ténéré 700, [\d,]+ km · /);
   await app.capture('vehicle-archived');
@@ -61,8 +61,11 @@ test('archive, restore and delete', async ({ app }) => {
 test('during a ride', async ({ app }) => {
   await app.open('/', 'realistic');
   await app.press('Start');
+  await app.ride(20, 250);
   await app.openTab('Vehicles');
-  await app.press('Edit Ténéré 700');
+  await app.press(/^Ténéré 700, Motorcycle/);
+  await app.capture('vehicle-stats-riding');
+  await app.press('Edit vehicle');
   await app.getText('A ride is in progress').scrollIntoViewIfNeeded();
   await app.capture('vehicle-form-riding');
 });
@@ -90,6 +93,7 @@ test('service records', async ({ app }) => {
   await app.fill('Note', 'Dry wax, tension checked');
   await app.press('Save');
   await expect(app.getText('Service history')).toBeVisible();
+  await app.getButton(/^Chain lube, /).scrollIntoViewIfNeeded();
   await app.capture('service-history');
   await app.press(/^Chain lube, /);
   await app.capture('record-form-edit');

@@ -8,7 +8,7 @@ export function auditScreen(): string[] {
   const MIN_RIDING_TARGET_SIZE = 72;
   const MIN_LIVE_FONT_SIZE = 48;
   const RIDING_CONTROL_LABEL =
-    /^(Start|Pause|Resume|Finish|Navigate route|Hold to \w+|Zoom \w+|Recenter.*|(Mute|Unmute).*)$/;
+    /^(Start|Pause|Resume|Finish|Navigate route|Back to route|Hold to \w+|Zoom \w+|Recenter.*|(Mute|Unmute).*)$/;
   const CONTROL_SELECTOR = 'button, input, textarea, [tabindex="0"]';
 
   const findRendered = (selector: string) =>

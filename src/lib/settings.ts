@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const MIN_AUTO_PAUSE_SPEED_MPS = 0.5;
 export const MAX_AUTO_PAUSE_SPEED_MPS = 5;
 
-export const settingsSchema = z.object({
+const settingsSchema = z.object({
   theme: z.enum(['light', 'dark', 'system']),
   units: z.enum(['metric', 'imperial']),
   volumeUnit: z.enum(['litre', 'usGallon', 'ukGallon']),

@@ -8,6 +8,15 @@ export const MAX_TEXT_SCALE = 2;
 
 const MUTED_VARIANTS: TextVariant[] = ['secondary', 'caption', 'label', 'largeLabel'];
 
+/** Titles are large already: beyond this, a long word no longer fits a line. */
+const MAX_TITLE_SCALE = 1.4;
+
+function getMaxScale(variant: TextVariant): number {
+  // Figures would not fit side by side if they grew.
+  if (variant.endsWith('Figure')) return 1;
+  return variant === 'screenTitle' || variant === 'heading' ? MAX_TITLE_SCALE : MAX_TEXT_SCALE;
+}
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   /** Defaults to `onSurfaceVariant` for secondary text and labels, else `onSurface`. */
@@ -19,8 +28,7 @@ export function AppText({ variant = 'body', color, style, ...props }: AppTextPro
   const colorRole = color ?? (MUTED_VARIANTS.includes(variant) ? 'onSurfaceVariant' : 'onSurface');
   return (
     <Text
-      // Figures are large already, and would not fit side by side if they grew.
-      maxFontSizeMultiplier={variant.endsWith('Figure') ? 1 : MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={getMaxScale(variant)}
       style={[typography[variant], { color: colors[colorRole] }, style]}
       {...props}
     />

@@ -6,8 +6,6 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
-const MAX_TITLE_SCALE = 1.4;
-
 interface HeaderProps {
   title: string;
   /** Actions, shown at the end of the header. */
@@ -18,12 +16,7 @@ interface HeaderProps {
 export function TitleHeader({ title, children }: HeaderProps): ReactElement {
   return (
     <Row style={[styles.header, styles.titleHeader]}>
-      <AppText
-        variant="screenTitle"
-        role="heading"
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
-        style={styles.title}
-      >
+      <AppText variant="screenTitle" role="heading" style={styles.title}>
         {title}
       </AppText>
       {children}
@@ -36,13 +29,7 @@ export function BackHeader({ title, children }: HeaderProps): ReactElement {
   return (
     <Row style={styles.header}>
       <IconButton icon="chevron-left" label="Back" onPress={goBack} />
-      <AppText
-        variant="heading"
-        role="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
-        style={styles.title}
-      >
+      <AppText variant="heading" role="heading" numberOfLines={1} style={styles.title}>
         {title}
       </AppText>
       {children}

@@ -52,7 +52,7 @@ function VehicleOptions({
         variant="outlined"
         onPress={() => {
           onDone();
-          router.push('/vehicle/new');
+          router.push('/vehicle/new?select=true');
         }}
       />
     </>

@@ -3,7 +3,7 @@ import { SECONDS_PER_HOUR } from '@/lib/time';
 
 export const METRES_PER_KILOMETRE = 1000;
 export const METRES_PER_MILE = 1609.344;
-export const METRES_PER_FOOT = 0.3048;
+const METRES_PER_FOOT = 0.3048;
 
 /** A display unit: its symbol, and its size in the stored unit (metres, m/s or litres). */
 export interface Unit {

@@ -1,15 +1,19 @@
 import { z } from 'zod';
-import { type CalendarDate, type IsoDateTime, VEHICLE_TYPES } from '@/lib/models';
+import { type CalendarDate, type IsoDateTime, type LatLon, VEHICLE_TYPES } from '@/lib/models';
 import { toCalendarDate, toLocalIsoDateTime } from '@/lib/time';
 import { MAX_FUEL_VOLUME_L, MAX_ODOMETER_M, MAX_VEHICLE_NAME_LENGTH } from '@/lib/vehicles/limits';
 
 export const BACKUP_VERSION = 1;
 
 const UTC_MIDNIGHT = /T00:00:00(\.0+)?Z$/;
+const NUMERIC_OFFSET = /[+-]\d\d:\d\d$/;
 
-/** A time in UTC says nothing about the place of the ride, so the phone's time zone stands in. */
+const MAX_LAT_DEG = 90;
+const MAX_LON_DEG = 180;
+
+/** Without a numeric offset, nothing tells the place of the ride, so the phone's zone stands in. */
 function toRideDateTime(isoText: string): IsoDateTime {
-  return isoText.endsWith('Z') ? toLocalIsoDateTime(Date.parse(isoText)) : isoText;
+  return NUMERIC_OFFSET.test(isoText) ? isoText : toLocalIsoDateTime(Date.parse(isoText));
 }
 
 /** UTC midnight is how JavaScript writes a date that has no time, so its digits are the day. */
@@ -18,7 +22,20 @@ function toEntryDate(isoText: string): CalendarDate {
   return isUtcInstant ? toCalendarDate(Date.parse(isoText)) : isoText.split('T')[0];
 }
 
-export const dateTimeSchema = z.iso.datetime({ offset: true });
+function isPosition(value: unknown): value is LatLon {
+  const { lat, lon } = (value ?? {}) as Record<string, unknown>;
+  if (typeof lat !== 'number' || typeof lon !== 'number') return false;
+  return Math.abs(lat) <= MAX_LAT_DEG && Math.abs(lon) <= MAX_LON_DEG;
+}
+
+/** A route is validated in one step, and a schema for each point takes many times as long. */
+const routePoints = z.custom<LatLon[]>(
+  (value) => Array.isArray(value) && value.length >= 2 && value.every(isPosition),
+);
+
+/** `Date.parse` reads a time without an offset as the phone's local time. */
+const dateTime = z.iso.datetime({ offset: true, local: true });
+export const dateOrTimeSchema = z.union([z.iso.date(), dateTime]);
 
 const id = z.string().min(1);
 const quantity = z.number().nonnegative();
@@ -27,11 +44,8 @@ const optionalQuantity = quantity.nullable().default(null);
 const optionalReading = z.number().nullable().default(null);
 const optionalText = z.string().nullable().default(null);
 const ordinal = z.int().nonnegative();
-const position = { lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) };
-const rideDateTime = dateTimeSchema.transform(toRideDateTime);
-const entryDate = z
-  .union([z.iso.date(), z.iso.datetime({ offset: true, local: true })])
-  .transform(toEntryDate);
+const rideDateTime = dateTime.transform(toRideDateTime);
+const entryDate = dateOrTimeSchema.transform(toEntryDate);
 
 /** The records of a backup by the key of their array, in the order in which export writes them. */
 export const RECORD_SCHEMAS = {
@@ -43,7 +57,7 @@ export const RECORD_SCHEMAS = {
     startOdometerM: quantity.max(MAX_ODOMETER_M),
     tankCapacityL: optionalQuantity,
     archived: z.boolean(),
-    createdAt: dateTimeSchema,
+    createdAt: dateOrTimeSchema,
   }),
   rides: z.object({
     id,
@@ -62,11 +76,12 @@ export const RECORD_SCHEMAS = {
   trackPoints: z.object({
     rideId: id,
     seq: ordinal,
-    ...position,
+    lat: z.number().min(-MAX_LAT_DEG).max(MAX_LAT_DEG),
+    lon: z.number().min(-MAX_LON_DEG).max(MAX_LON_DEG),
     speedMps: optionalReading,
     accuracyM: quantity,
     altitudeM: optionalReading,
-    timestamp: dateTimeSchema,
+    timestamp: dateTime,
     segment: ordinal,
   }),
   fuelEntries: z.object({
@@ -83,9 +98,9 @@ export const RECORD_SCHEMAS = {
   routes: z.object({
     id,
     name: z.string(),
-    points: z.array(z.object(position)).min(2),
+    points: routePoints,
     lengthM: quantity,
-    importedAt: dateTimeSchema,
+    importedAt: dateOrTimeSchema,
   }),
   maintenanceTasks: z
     .object({

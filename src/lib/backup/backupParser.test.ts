@@ -30,6 +30,11 @@ test('ignores a byte order mark, indentation and Windows line ends', () => {
   expect(parseText(text)).toEqual(parseObject(buildBackup()));
 });
 
+test('reads UTF-16 with a byte order mark, as PowerShell and Notepad save it', () => {
+  const bytes = Buffer.from(`\ufeff${JSON.stringify(buildBackup())}`, 'utf16le');
+  expect(parseBytes(bytes, 7)).toEqual(parseObject(buildBackup()));
+});
+
 test('ignores unknown members and fields', () => {
   const backup = buildBackup({ photos: [1], rides: [{ ...buildRide(), weather: 'rain' }] });
   expect(parseObject(backup).rides).toEqual([buildRide()]);

@@ -1,3 +1,4 @@
+import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import type { IsoDateTime } from '@/lib/models';
 import { UnsupportedFileError } from '@/lib/unsupportedFileError';
 import {
@@ -5,7 +6,7 @@ import {
   type BackupRecord,
   type Collection,
   COLLECTIONS,
-  dateTimeSchema,
+  dateOrTimeSchema,
   RECORD_NAMES,
   RECORD_SCHEMAS,
   REQUIRED_COLLECTIONS,
@@ -52,11 +53,11 @@ function assertSupportedVersion(version: unknown): void {
   );
 }
 
-/** Reads a backup from chunks of UTF-8, whatever its whitespace and key order. */
+/** Reads a backup from chunks of bytes, whatever its whitespace and key order. */
 export function createBackupParser(handlers: RecordHandlers): BackupParser {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
   const scanner = createJsonScanner({ onValue, onArrayStart, onElement }, MAX_RECORD_LENGTH);
   const valuesByKey = new Map<string, unknown>();
+  let decoder: TextDecoder | undefined;
   let collection: Collection | undefined;
   let recordNumber = 0;
   /** Held back until the version is known: another version's records are not damaged. */
@@ -95,6 +96,7 @@ export function createBackupParser(handlers: RecordHandlers): BackupParser {
 
   /** Without `bytes`, flushes the decoder. */
   function decode(bytes?: Uint8Array): string {
+    decoder ??= new TextDecoder((bytes && getBOMEncoding(bytes)) ?? 'utf-8', { fatal: true });
     try {
       return decoder.decode(bytes, { stream: bytes !== undefined });
     } catch {
@@ -123,7 +125,7 @@ export function createBackupParser(handlers: RecordHandlers): BackupParser {
       const value = valuesByKey.get(key) ?? (REQUIRED_COLLECTIONS.includes(key) ? null : []);
       if (!Array.isArray(value)) throw createDamageError(`it has no list of “${key}”`);
     }
-    const exportedAt = dateTimeSchema.safeParse(valuesByKey.get('exportedAt'));
+    const exportedAt = dateOrTimeSchema.safeParse(valuesByKey.get('exportedAt'));
     if (!exportedAt.success) throw createDamageError('it has no valid “exportedAt”');
     return { exportedAt: exportedAt.data, settings: valuesByKey.get('settings') ?? undefined };
   }

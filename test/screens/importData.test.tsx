@@ -141,6 +141,24 @@ describe('Open with Waywiser', () => {
     expect(await screen.findByText('Lake loop')).toBeOnTheScreen();
   });
 
+  test('a changed file is read again when it arrives under the same URI', async () => {
+    const app = await renderSettings();
+    jest.spyOn(app.files, 'deleteTemporaryFile').mockResolvedValue();
+    for (const routeName of ['First draft', 'Second draft']) {
+      const { uri } = app.files.addFile(FILE_NAME, buildRouteGpx(routeName));
+      act(() => router.navigate(redirectSystemPath({ path: uri })));
+      await advanceTime(1000);
+    }
+    expect(await screen.findByText('Second draft')).toBeOnTheScreen();
+  });
+
+  test('a picked file replaces one that could not be read', async () => {
+    const app = await renderApp({ url: redirectSystemPath({ path: 'content://downloads/7' }) });
+    app.adapters.files.pickedFiles = [app.adapters.files.addFile('backup.json', BACKUP_TEXT)];
+    await press('Choose another file');
+    expect(await screen.findByRole('button', { name: 'Import backup' })).toBeOnTheScreen();
+  });
+
   test('a file that cannot be read gives an error', async () => {
     await renderApp({ url: redirectSystemPath({ path: 'content://downloads/7' }) });
     expect(await screen.findByText('Nothing was imported')).toBeOnTheScreen();

@@ -35,7 +35,7 @@ test.each([
   ['a mix of kinds', [GPX, CSV], 'different kinds'],
   ['two backups', [BACKUP, BACKUP], 'one backup at a time'],
   ['two fuel logs', [CSV, CSV], 'one fuel log at a time'],
-  ['an empty file among others, by name', [GPX, ''], '1.dat: This file is empty'],
+  ['an empty file beside a backup, by name', [BACKUP, ''], '1.dat: This file is empty'],
 ])('refuses %s', async (_name, contents, cause) => {
   await expect(recognizeContents(...contents)).rejects.toThrow(cause);
 });

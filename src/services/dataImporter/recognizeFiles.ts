@@ -13,19 +13,24 @@ async function recognizeFile(files: FileAdapter, file: FileReference): Promise<F
   return detectFileKind(headText);
 }
 
-/** Returns the kind of files that are imported together, or throws `UnsupportedFileError`. */
+/**
+ * Returns the kind of files that are imported together, or throws `UnsupportedFileError`. Beside
+ * GPX files, an unrecognised file is tolerated: the GPX preview lists it as unsupported.
+ */
 export async function recognizeFiles(
   files: FileAdapter,
   pickedFiles: readonly FileReference[],
 ): Promise<FileKind> {
   const kinds: FileKind[] = [];
+  let firstRefusal: string | undefined;
   for (const file of pickedFiles) {
     try {
       kinds.push(await recognizeFile(files, file));
     } catch (error) {
-      const needsName = error instanceof UnsupportedFileError && pickedFiles.length > 1;
-      throw needsName ? new UnsupportedFileError(`${file.name}: ${error.message}`) : error;
+      if (!(error instanceof UnsupportedFileError) || pickedFiles.length === 1) throw error;
+      firstRefusal ??= `${file.name}: ${error.message}`;
     }
   }
+  if (firstRefusal && !kinds.includes('gpx')) throw new UnsupportedFileError(firstRefusal);
   return getCommonFileKind(kinds);
 }

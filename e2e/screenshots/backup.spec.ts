@@ -63,11 +63,11 @@ test('merge with long names and too little storage', async ({ app }) => {
   await captureText(app, 'Nothing was imported', 'backup-import-no-space');
 });
 
-test('checking', async ({ app }) => {
+test('reading', async ({ app }) => {
   await app.open('/settings');
   await stallFiles(app, 'readBytes', 7);
   await pickBackup(app, BACKUP);
-  await captureText(app, 'Checking the backup', 'backup-checking', true);
+  await captureText(app, 'Reading the backup', 'backup-reading', true);
 });
 
 test('importing', async ({ app }) => {
@@ -76,7 +76,7 @@ test('importing', async ({ app }) => {
   await expect(app.getButton('Import backup')).toBeVisible();
   await stallFiles(app, 'readBytes', 10);
   await app.press('Import backup');
-  await captureText(app, 'Importing the backup', 'backup-importing');
+  await captureText(app, 'Importing', 'backup-importing');
 });
 
 test('refused files', async ({ app }) => {

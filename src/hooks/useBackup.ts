@@ -7,9 +7,8 @@ import {
   previewBackup,
 } from '@/services/dataImporter/dataImporter';
 import { type Action, useAction } from './useAction';
-import { useRefreshQueries } from './useRefreshQueries';
 import { useServices } from './useServices';
-import { type Transfer, useTransfer } from './useTransfer';
+import { type Transfer, useImmediateTransfer, useImportTransfer } from './useTransfer';
 
 /** Writes a backup on mount, then opens the share sheet. */
 export function useBackupExport(): {
@@ -20,29 +19,20 @@ export function useBackupExport(): {
   const share = useAction((backup: ExportedBackup) => shareBackup(services, backup), {
     failureMessage: 'The file could not be shared. Try again.',
   });
-  const transfer = useTransfer(
-    async (options) => {
-      const backup = await exportBackup(services, options);
-      if (!options.signal?.aborted) void share.run(backup);
-      return backup;
-    },
-    { startsOnMount: true },
-  );
+  const transfer = useImmediateTransfer(async (options) => {
+    const backup = await exportBackup(services, options);
+    if (!options.signal?.aborted) void share.run(backup);
+    return backup;
+  });
   return { transfer, share };
 }
 
 export function useBackupPreview(file: FileReference): Transfer<BackupPreview> {
   const services = useServices();
-  return useTransfer((options) => previewBackup(services, file, options), { startsOnMount: true });
+  return useImmediateTransfer((options) => previewBackup(services, file, options));
 }
 
 export function useBackupImport(preview: BackupPreview): Transfer<MergePlan> {
   const services = useServices();
-  const refreshQueries = useRefreshQueries();
-  return useTransfer(async (options) => {
-    const plan = await importBackup(services, preview, options);
-    await refreshQueries();
-    services.adapters.haptics.playSuccess();
-    return plan;
-  });
+  return useImportTransfer((options) => importBackup(services, preview, options));
 }

@@ -1,14 +1,15 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useState } from 'react';
 import type { FileReference } from '@/adapters/types';
+import { createCheckpoint, type TransferOptions } from '@/services/dataTransfer';
 import { previewGpxFiles } from '@/services/gpx/previewGpxFiles';
 import { createGpxFileReader } from '@/services/gpx/readGpxFile';
 import { saveGpxSelection } from '@/services/gpx/saveGpxSelection';
 import type { GpxImportContext, GpxPreview, GpxSelection } from '@/services/gpx/types';
-import { useRefreshQueries } from './useRefreshQueries';
 import { useServices } from './useServices';
+import { useImmediateTransfer, useImportTransfer } from './useTransfer';
 
 export type GpxImportState =
-  | { step: 'reading' | 'saving'; fraction?: number }
+  | { step: 'reading' | 'saving'; fraction: number }
   | { step: 'choosing'; preview: GpxPreview }
   | { step: 'done'; selection: GpxSelection }
   | { step: 'failed'; error: unknown };
@@ -34,52 +35,32 @@ export function useGpxImport(
   { isRoutesOnly }: { isRoutesOnly: boolean },
 ): GpxImport {
   const services = useServices();
-  const refreshQueries = useRefreshQueries();
   const [readTracks] = useState(() => createGpxFileReader(services.adapters.files));
-  const [state, setState] = useState<GpxImportState>({ step: 'reading' });
-  const isCancelledRef = useRef(false);
-  // A double tap arrives before the render that would remove the button.
-  const hasStartedSavingRef = useRef(false);
 
-  function createContext(step: 'reading' | 'saving'): GpxImportContext {
-    function reportProgress(fraction: number): void {
-      if (isCancelledRef.current) throw new Error('The GPX import was cancelled');
-      if (files.length > 1) setState({ step, fraction });
-    }
-    return { services, readTracks, reportProgress };
+  function createContext(options: TransferOptions): GpxImportContext {
+    return { services, readTracks, checkpoint: createCheckpoint(options) };
   }
 
-  function showFailure(error: unknown): void {
-    setState({ step: 'failed', error });
-  }
-
-  async function save(selection: GpxSelection): Promise<void> {
-    if (hasStartedSavingRef.current) return;
-    hasStartedSavingRef.current = true;
-    setState({ step: 'saving' });
-    await saveGpxSelection(createContext('saving'), selection);
-    await refreshQueries();
-    setState({ step: 'done', selection });
-  }
-
-  async function handlePreview(preview: GpxPreview): Promise<void> {
-    const selection = isRoutesOnly ? getSoleRouteSelection(preview) : null;
-    if (selection) await save(selection);
-    else setState({ step: 'choosing', preview });
-  }
-
-  const startReading = useEffectEvent(() => {
-    previewGpxFiles(createContext('reading'), files, { includesRides: !isRoutesOnly })
-      .then(handlePreview)
-      .catch(showFailure);
+  const saving = useImportTransfer(async (options, selection: GpxSelection) => {
+    await saveGpxSelection(createContext(options), selection);
+    return selection;
   });
-  useEffect(() => {
-    isCancelledRef.current = false;
-    startReading();
-    return () => {
-      isCancelledRef.current = true;
-    };
-  }, []);
+  const reading = useImmediateTransfer(async (options) => {
+    const includesRides = !isRoutesOnly;
+    const preview = await previewGpxFiles(createContext(options), files, { includesRides });
+    const selection = isRoutesOnly ? getSoleRouteSelection(preview) : null;
+    if (selection) saving.start(selection);
+    return preview;
+  });
 
-  return { state, save: (selection) => void save(selection).catch(showFailure) };
+  function getState(): GpxImportState {
+    const error = reading.error ?? saving.error;
+    if (error) return { step: 'failed', error };
+    if (saving.result) return { step: 'done', selection: saving.result };
+    if (saving.isRunning) return { step: 'saving', fraction: saving.fraction };
+    if (reading.result) return { step: 'choosing', preview: reading.result };
+    return { step: 'reading', fraction: reading.fraction };
+  }
+
+  return { state: getState(), save: saving.start };
 }

@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { TransferOptions } from '@/services/dataTransfer';
+import { useRefreshQueries } from './useRefreshQueries';
 import { useServices } from './useServices';
 
-export interface Transfer<Result> {
+export interface Transfer<Result, Input = void> {
   /** A call while the transfer runs is ignored. */
-  start(): void;
+  start(input: Input): void;
   cancel(): void;
   isRunning: boolean;
   fraction: number;
@@ -15,12 +16,11 @@ export interface Transfer<Result> {
   error: Error | null;
 }
 
-/** Runs an export or import with progress, keeps the screen on, and cancels it on unmount. */
-export function useTransfer<Result>(
-  perform: (options: TransferOptions) => Promise<Result>,
-  { startsOnMount = false } = {},
-): Transfer<Result> {
-  const { keepAwake } = useServices().adapters;
+type Perform<Result, Input = void> = (options: TransferOptions, input: Input) => Promise<Result>;
+
+/** Reads or writes files with progress, keeps the screen on, and cancels on unmount. */
+function useTransfer<Result, Input>(perform: Perform<Result, Input>): Transfer<Result, Input> {
+  const { adapters, rideRecorder } = useServices();
   // Whole percents, so that the screen renders a hundred times at most.
   const [percent, setPercent] = useState(0);
   const controllerRef = useRef<AbortController | null>(null);
@@ -28,33 +28,36 @@ export function useTransfer<Result>(
   const { mutate, data, error, isPending } = useMutation({
     networkMode: 'always',
     gcTime: 0,
-    async mutationFn({ signal }: AbortController) {
+    async mutationFn({ signal, input }: { signal: AbortSignal; input: Input }) {
       setPercent(0);
       // Timers stop when the phone locks, and the transfer with them.
-      keepAwake.activate().catch(() => undefined);
+      adapters.keepAwake.activate().catch(() => undefined);
       try {
-        return await perform({ signal, onProgress: (done) => setPercent(Math.floor(100 * done)) });
+        const onProgress = (fraction: number): void => setPercent(Math.floor(100 * fraction));
+        return await perform({ signal, onProgress }, input);
       } catch (failure) {
         if (signal.aborted) return null;
         throw failure;
       } finally {
         controllerRef.current = null;
-        keepAwake.deactivate().catch(() => undefined);
+        // An active ride holds the same lock, and releases it when it stops.
+        if (rideRecorder.store.getState().rideState === 'idle') {
+          adapters.keepAwake.deactivate().catch(() => undefined);
+        }
       }
     },
   });
 
-  const start = useCallback(() => {
-    if (controllerRef.current) return;
-    controllerRef.current = new AbortController();
-    mutate(controllerRef.current);
-  }, [mutate]);
+  const start = useCallback(
+    (input: Input) => {
+      if (controllerRef.current) return;
+      controllerRef.current = new AbortController();
+      mutate({ signal: controllerRef.current.signal, input });
+    },
+    [mutate],
+  );
   const cancel = useCallback(() => controllerRef.current?.abort(), []);
-
-  useEffect(() => {
-    if (startsOnMount) start();
-    return cancel;
-  }, [startsOnMount, start, cancel]);
+  useEffect(() => cancel, [cancel]);
 
   return {
     start,
@@ -64,4 +67,26 @@ export function useTransfer<Result>(
     result: data ?? null,
     error,
   };
+}
+
+/** A transfer that starts on mount. */
+export function useImmediateTransfer<Result>(perform: Perform<Result>): Transfer<Result> {
+  const transfer = useTransfer(perform);
+  const { start } = transfer;
+  useEffect(() => start(), [start]);
+  return transfer;
+}
+
+/** A transfer that writes to the database, and then refreshes all queries. */
+export function useImportTransfer<Result, Input = void>(
+  perform: Perform<Result, Input>,
+): Transfer<Result, Input> {
+  const { haptics } = useServices().adapters;
+  const refreshQueries = useRefreshQueries();
+  return useTransfer(async (options, input: Input) => {
+    const result = await perform(options, input);
+    await refreshQueries();
+    haptics.playSuccess();
+    return result;
+  });
 }

@@ -7,7 +7,8 @@ import type { Vehicle } from '@/lib/models';
 import { buildFuellyCsv, IMPORT_DAY, parseFuelCsv } from '@test/builders/fuelCsv';
 import { buildVehicle } from '@test/builders/records';
 import { createFakeAdapters } from '@test/fakes/fakeAdapters';
-import { listStoredVehicles, readFuelLogFile, writeImportPlans } from './fuelLogImporter';
+import type { TransferOptions } from './dataTransfer';
+import { importFuelLog, listStoredVehicles, readFuelLogFile } from './fuelLogImporter';
 
 const CSV = buildFuellyCsv([
   'Golf,90600,600,36,1.5,2026-01-17,,0,0',
@@ -15,18 +16,18 @@ const CSV = buildFuellyCsv([
   'Golf,90000,0,40,1.5,2026-01-10,,0,0',
 ]);
 
-async function setUp(vehicles: Vehicle[] = []) {
+async function setUp(vehicles: Vehicle[] = [], wrapSql = (sql: SqlDriver) => sql) {
   const adapters = createFakeAdapters();
-  const database = createDatabase(adapters.openSqlDriver);
+  const database = createDatabase(async () => wrapSql(await adapters.openSqlDriver()));
   for (const vehicle of vehicles) await database.write((sql) => insertVehicle(sql, vehicle));
   const listStored = () => database.read(listStoredVehicles);
 
-  async function importCsv(destinations?: Destination[], wrapSql = (sql: SqlDriver) => sql) {
+  async function importCsv(destinations?: Destination[], options?: TransferOptions) {
     const logs = parseFuelCsv(CSV);
     const stored = await listStored();
     const plans = planImport(logs, destinations ?? proposeDestinations(logs, stored), stored);
     const chosenPlans = plans.filter((plan) => plan !== null);
-    await database.write((sql) => writeImportPlans(wrapSql(sql), chosenPlans, adapters));
+    await importFuelLog({ adapters, database }, chosenPlans, options);
   }
   return { database, listStored, importCsv };
 }
@@ -74,7 +75,6 @@ describe('importing a fuel log', () => {
   });
 
   it.each([1, 2, 3, 4, 5, 6, 7])('changes nothing when write %d fails', async (failingWrite) => {
-    const { importCsv, listStored } = await setUp();
     let writeCount = 0;
     const failOnce = (sql: SqlDriver): SqlDriver => ({
       ...sql,
@@ -83,7 +83,18 @@ describe('importing a fuel log', () => {
           ? Promise.reject(new Error('disk full'))
           : sql.run(statement, parameters),
     });
-    await expect(importCsv(undefined, failOnce)).rejects.toThrow('disk full');
+    const { importCsv, listStored } = await setUp([], failOnce);
+    await expect(importCsv()).rejects.toThrow('disk full');
+    expect(await listStored()).toEqual([]);
+  });
+
+  it('changes nothing when it is cancelled at the last fill-up', async () => {
+    const { importCsv, listStored } = await setUp();
+    const controller = new AbortController();
+    const onProgress = (fraction: number) => fraction === 1 && controller.abort();
+    await expect(importCsv(undefined, { signal: controller.signal, onProgress })).rejects.toThrow(
+      'cancelled',
+    );
     expect(await listStored()).toEqual([]);
   });
 });

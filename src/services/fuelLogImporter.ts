@@ -11,6 +11,8 @@ import { type FuelTable, readFuelTable } from '@/lib/fuelCsv/fuelTable';
 import type { ImportPlan, StoredVehicle } from '@/lib/fuelCsv/importPlan';
 import { getImportedEntryId } from '@/lib/fuelCsv/storedFillUps';
 import type { CalendarDate } from '@/lib/models';
+import type { Services } from './createServices';
+import { createCheckpoint, type TransferOptions } from './dataTransfer';
 import { readTextFile } from './textFiles';
 
 /** Holds the row limit at 500 bytes a row; Fuelio's rows take about 200. */
@@ -45,36 +47,50 @@ export async function listStoredVehicles(sql: SqlDriver): Promise<StoredVehicle[
   return storedVehicles;
 }
 
-/** Call within one transaction, so that a failure leaves nothing of the file behind. */
-export async function writeImportPlans(
+/** Returns the id of the vehicle of `plan`, which it inserts first if it is new. */
+async function ensureVehicle(
   sql: SqlDriver,
-  plans: readonly ImportPlan[],
+  { vehicle }: ImportPlan,
   adapters: Pick<DeviceAdapters, 'createId' | 'getNowMs'>,
+): Promise<string> {
+  if ('id' in vehicle) return vehicle.id;
+  const id = adapters.createId();
+  const createdAt = new Date(adapters.getNowMs()).toISOString();
+  await insertVehicle(sql, {
+    ...vehicle,
+    id,
+    motorised: true,
+    startOdometerM: 0,
+    archived: false,
+    createdAt,
+  });
+  return id;
+}
+
+/** Carries out `plans` in one transaction. If it rejects, nothing has changed. */
+export function importFuelLog(
+  { adapters, database }: Pick<Services, 'adapters' | 'database'>,
+  plans: readonly ImportPlan[],
+  options: TransferOptions = {},
 ): Promise<void> {
-  for (const plan of plans) {
-    const vehicleId = 'id' in plan.vehicle ? plan.vehicle.id : adapters.createId();
-    if (!('id' in plan.vehicle)) {
-      await insertVehicle(sql, {
-        ...plan.vehicle,
-        id: vehicleId,
-        motorised: true,
-        startOdometerM: 0,
-        archived: false,
-        createdAt: new Date(adapters.getNowMs()).toISOString(),
-      });
+  const checkpoint = createCheckpoint(options);
+  const entryCount = plans.flatMap((plan) => plan.newFillUps).length;
+  let savedCount = 0;
+
+  return database.write(async (sql) => {
+    for (const plan of plans) {
+      const vehicleId = await ensureVehicle(sql, plan, adapters);
+      if (plan.odometerAfterM > plan.odometerBeforeM) {
+        await setOdometer(sql, vehicleId, plan.odometerAfterM);
+      }
+      for (const { id } of plan.entriesToMark) {
+        await updateFuelEntry(sql, id, { hasMissedPreviousEntry: true });
+      }
+      for (const fillUp of plan.newFillUps) {
+        const id = getImportedEntryId(vehicleId, fillUp);
+        await insertFuelEntry(sql, { ...fillUp, id, vehicleId });
+        await checkpoint(++savedCount / entryCount);
+      }
     }
-    if (plan.odometerAfterM > plan.odometerBeforeM) {
-      await setOdometer(sql, vehicleId, plan.odometerAfterM);
-    }
-    for (const fillUp of plan.newFillUps) {
-      await insertFuelEntry(sql, {
-        ...fillUp,
-        id: getImportedEntryId(vehicleId, fillUp),
-        vehicleId,
-      });
-    }
-    for (const { id } of plan.entriesToMark) {
-      await updateFuelEntry(sql, id, { hasMissedPreviousEntry: true });
-    }
-  }
+  });
 }

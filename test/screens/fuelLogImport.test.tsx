@@ -52,8 +52,8 @@ describe('importing a fuel log', () => {
 
     await previewCsv(adapters.files.sharedFiles[0].text, adapters);
 
-    expect(screen.getByLabelText('Duplicates: 2')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Nothing new to import' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Skipped: 2')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing new to import')).toBeOnTheScreen();
   });
 
   it('waits for the unit that the file leaves open', async () => {
@@ -67,6 +67,15 @@ describe('importing a fuel log', () => {
     await press('Import 1 fill-up');
 
     expect((await listStored())[0].entries[0].volumeL).toBeCloseTo(45.4609);
+  });
+
+  it('keeps the choices after an import that failed', async () => {
+    const { services } = await previewCsv(FUELIO_CSV);
+    await press('Motorcycle', 'radio');
+    jest.spyOn(services.database, 'write').mockRejectedValueOnce(new Error('The disk is full'));
+    await press('Import 3 fill-ups');
+    expect(await screen.findByText('Nothing was imported')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Motorcycle' })).toBeChecked();
   });
 
   it('lets the rider leave out one of several vehicles', async () => {

@@ -1,3 +1,4 @@
+import { act } from 'expo-router/testing-library';
 import { listRouteSummaries } from '@/db/routeRepository';
 import { listVehicles } from '@/db/vehicleRepository';
 import { buildRideGpx, buildRouteGpx } from '@test/builders/gpx';
@@ -71,6 +72,21 @@ describe('importing GPX files with Import data', () => {
   it('names a refused file among good ones', async () => {
     await renderPreview([LATER_RIDE, LATER_RIDE.slice(0, 500)]);
     expect(await screen.findByText(/file-1.gpx: This GPX file is incomplete/)).toBeVisible();
+  });
+
+  it('offers the good files when another one is empty', async () => {
+    await renderPreview([LATER_RIDE, '']);
+    expect(await screen.findByText('file-1.gpx: This file is empty.')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Import 1 ride' })).toBeEnabled();
+  });
+
+  it('leaves the screen on for a ride in progress', async () => {
+    const { adapters, services } = await renderApp({ url: '/settings', vehicles: [MOTORCYCLE] });
+    await act(() => services.rideRecorder.start(MOTORCYCLE.id));
+    await pickTexts(adapters, [buildRouteGpx('Plan')]);
+    await press('Import 1 route');
+    await screen.findByText('1 route imported');
+    expect(adapters.deviceState.isKeptAwake).toBe(true);
   });
 
   it('disables Import while rides have no vehicle', async () => {

@@ -3,13 +3,13 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { ScreenContent, ScreenFooter } from '@/components/common/Screen';
+import { describeFailure } from '@/components/import/describeFailure';
 import { ImportProgress } from '@/components/import/ImportProgress';
 import { goBack } from '@/hooks/goBack';
 import { useBackupExport } from '@/hooks/useBackup';
 import { useFormatter } from '@/hooks/useFormatter';
 import { BackupFileCard } from './BackupFileCard';
 import { CountTable } from './CountTable';
-import { describeFailure } from './describeFailure';
 
 export function BackupExport(): ReactElement {
   const formatter = useFormatter();

@@ -7,8 +7,14 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { joinMeasurement } from '@/lib/format/numberFormatter';
 import type { ImportPlan } from '@/lib/fuelCsv/importPlan';
 
+interface FuelPlanCardProps {
+  plan: ImportPlan;
+  /** The import has been carried out. */
+  isComplete?: boolean;
+}
+
 /** The counts of one vehicle's import, in the preview and again in the result. */
-export function FuelPlanCard({ plan }: { plan: ImportPlan }): ReactElement {
+export function FuelPlanCard({ plan, isComplete = false }: FuelPlanCardProps): ReactElement {
   const { formatNumber, formatDate, formatConsumption } = useFormatter();
   const { newFillUps, avgConsumptionLPer100Km } = plan;
   const dateTexts = [...newFillUps.slice(0, 1), ...newFillUps.slice(-1)].map(({ date }) =>
@@ -27,8 +33,12 @@ export function FuelPlanCard({ plan }: { plan: ImportPlan }): ReactElement {
       </View>
       <Divider />
       <FigureRow>
-        <Figure label="New" size="medium" value={formatNumber(newFillUps.length)} />
-        <Figure label="Duplicates" size="medium" value={formatNumber(plan.duplicateCount)} />
+        <Figure
+          label={isComplete ? 'Added' : 'New'}
+          size="medium"
+          value={formatNumber(newFillUps.length)}
+        />
+        <Figure label="Skipped" size="medium" value={formatNumber(plan.duplicateCount)} />
         <Figure label="Unusable" size="medium" value={formatNumber(plan.skippedRows.length)} />
       </FigureRow>
     </Card>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { GpxImportState } from '@/hooks/useGpxImport';
 import { formatCount } from '@/lib/format/numberFormatter';
-import { ImportProgress } from './ImportProgress';
+import { ImportProgress, SavingProgress } from './ImportProgress';
 
 interface GpxImportProgressProps {
   state: GpxImportState;
@@ -16,11 +16,11 @@ export function GpxImportProgress({
   onCancel,
 }: GpxImportProgressProps): ReactElement {
   const filesText = formatCount(useFormatter(), fileCount, 'GPX file');
-  return (
-    <ImportProgress
-      title={state.step === 'reading' ? `Reading ${filesText}` : 'Importing'}
-      fraction={'fraction' in state ? state.fraction : undefined}
-      onCancel={onCancel}
-    />
+  // A file is parsed in one step, so a single one has no progress to show.
+  const fraction = fileCount > 1 && 'fraction' in state ? state.fraction : undefined;
+  return state.step === 'reading' ? (
+    <ImportProgress title={`Reading ${filesText}`} fraction={fraction} onCancel={onCancel} />
+  ) : (
+    <SavingProgress fraction={fraction} onCancel={onCancel} />
   );
 }

@@ -2,19 +2,17 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
-import { ScreenFooter } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { spacing } from '@/constants/theme';
-import { goBack } from '@/hooks/goBack';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useGpxSelection } from '@/hooks/useGpxSelection';
 import { formatCount, type NumberFormatter } from '@/lib/format/numberFormatter';
 import type { GpxPreview, GpxSelection } from '@/services/gpx/types';
 import { GpxTrackRow } from './GpxTrackRow';
 import { GpxVehicleChooser } from './GpxVehicleChooser';
+import { ImportFooter, NothingNewNotice } from './ImportPreview';
 
 const ROLE_OPTIONS = [
   { value: 'ride', label: 'Past rides' },
@@ -39,7 +37,6 @@ export function GpxTrackChooser({ preview, onImport }: GpxTrackChooserProps): Re
   const formatter = useFormatter();
   const controls = useGpxSelection(preview.tracks);
   const { choices, selection, vehicles } = controls;
-  const countsText = formatSelectionCounts(formatter, selection);
   const hasNewTracks = choices.some(({ isDuplicate }) => !isDuplicate);
   const hasNewRides = choices.some(({ ride, isDuplicate }) => ride !== null && !isDuplicate);
   const isVehicleMissing = selection.rideTracks.length > 0 && selection.vehicleId === null;
@@ -72,9 +69,13 @@ export function GpxTrackChooser({ preview, onImport }: GpxTrackChooserProps): Re
             .join('\n')}
         />
       )}
-      <AppText variant="label" role="heading" style={styles.listTitle}>
-        {hasNewTracks ? 'Choose what to import' : 'Nothing new to import'}
-      </AppText>
+      {hasNewTracks ? (
+        <AppText variant="label" role="heading" style={styles.listTitle}>
+          Choose what to import
+        </AppText>
+      ) : (
+        <NothingNewNotice />
+      )}
     </View>
   );
 
@@ -90,18 +91,12 @@ export function GpxTrackChooser({ preview, onImport }: GpxTrackChooserProps): Re
           <GpxTrackRow choice={item} onToggle={() => controls.toggleTrack(item.track.key)} />
         )}
       />
-      <ScreenFooter>
-        {hasNewTracks ? (
-          <Button
-            label={`Import ${countsText}`.trim()}
-            size="large"
-            isDisabled={countsText === '' || isVehicleMissing}
-            onPress={() => onImport(selection)}
-          />
-        ) : (
-          <Button label="Done" size="large" onPress={goBack} />
-        )}
-      </ScreenFooter>
+      <ImportFooter
+        subject={formatSelectionCounts(formatter, selection)}
+        hasNothingNew={!hasNewTracks}
+        isDisabled={isVehicleMissing}
+        onImport={() => onImport(selection)}
+      />
     </>
   );
 }

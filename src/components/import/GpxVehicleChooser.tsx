@@ -12,6 +12,8 @@ import { OdometerChange } from './OdometerChange';
 
 const EARLIER_RIDES_NOTE =
   'Rides from before you added this vehicle are already in its starting odometer, so they do not count twice.';
+const ADDED_RIDES_NOTE =
+  'If the odometer includes these rides already, correct it afterwards with Update odometer.';
 
 interface GpxVehicleChooserProps {
   vehicles: readonly VehicleWithTotals[];
@@ -42,7 +44,7 @@ export function GpxVehicleChooser({
   const { startOdometerM, totalOdometerM } = getOdometerAfterImport(vehicle, rides);
   return (
     <>
-      <Section title="Vehicle">
+      <Section title="Add to">
         <ChipGroup>
           <VehicleChips vehicles={vehicles} selectedId={vehicle.id} onSelect={onSelect} />
         </ChipGroup>
@@ -50,7 +52,7 @@ export function GpxVehicleChooser({
       <OdometerChange
         beforeM={vehicle.totalOdometerM}
         afterM={totalOdometerM}
-        note={startOdometerM < vehicle.startOdometerM ? EARLIER_RIDES_NOTE : undefined}
+        note={startOdometerM < vehicle.startOdometerM ? EARLIER_RIDES_NOTE : ADDED_RIDES_NOTE}
       />
     </>
   );

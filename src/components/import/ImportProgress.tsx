@@ -55,6 +55,20 @@ export function ImportProgress({
   );
 }
 
+/** The progress of writing to the database, for every kind of file. */
+export function SavingProgress(
+  props: Pick<ImportProgressProps, 'fraction' | 'onCancel'>,
+): ReactElement {
+  return (
+    <ImportProgress
+      title="Importing"
+      message="Keep Waywiser open until this finishes. If you cancel, your data stays as it was."
+      icon="tray-arrow-down"
+      {...props}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   progress: { width: BAR_WIDTH, gap: spacing.md },
   percent: { textAlign: 'center' },

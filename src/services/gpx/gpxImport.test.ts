@@ -34,7 +34,7 @@ async function setUpImport() {
   const context: GpxImportContext = {
     services,
     readTracks: createGpxFileReader(adapters.files),
-    reportProgress: () => undefined,
+    checkpoint: async () => undefined,
   };
 
   function previewFiles(files: FileReference[]) {
@@ -157,11 +157,11 @@ describe('saveGpxSelection', () => {
   it('rolls everything back when it is cancelled at the last track', async () => {
     const { database, context, importTexts } = await setUpImport();
     const vehiclesBefore = await database.read(listVehicles);
-    function reportProgress(fraction: number) {
+    async function checkpoint(fraction: number) {
       if (fraction === 1) throw new Error('Cancelled');
     }
     await expect(
-      importTexts([EARLIER_RIDE, buildRouteGpx('Lane')], { ...context, reportProgress }),
+      importTexts([EARLIER_RIDE, buildRouteGpx('Lane')], { ...context, checkpoint }),
     ).rejects.toThrow('Cancelled');
     expect(await database.read(listVehicles)).toEqual(vehiclesBefore);
     expect(await database.read(listRouteSummaries)).toEqual([]);

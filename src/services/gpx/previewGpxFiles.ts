@@ -51,7 +51,7 @@ function describeRefusals(refusedFiles: readonly RefusedFile[]): string {
 
 /** Reads `files` and writes nothing. Throws an `UnsupportedFileError` if all are refused. */
 export async function previewGpxFiles(
-  { services, readTracks, reportProgress }: GpxImportContext,
+  { services, readTracks, checkpoint }: GpxImportContext,
   files: readonly FileReference[],
   { includesRides }: { includesRides: boolean },
 ): Promise<GpxPreview> {
@@ -61,19 +61,20 @@ export async function previewGpxFiles(
 
   for (const [fileIndex, file] of files.entries()) {
     try {
-      (await readTracks(file)).forEach((track, trackIndex) => {
+      for (const [trackIndex, track] of (await readTracks(file)).entries()) {
+        await checkpoint(fileIndex / files.length);
         tracks.push({
           key: `${fileIndex}:${trackIndex}`,
           file,
           trackIndex,
           ...previewTrack(track),
         });
-      });
+      }
     } catch (error) {
       if (!(error instanceof UnsupportedFileError)) throw error;
       refusedFiles.push({ fileName: file.name, message: error.message });
     }
-    reportProgress((fileIndex + 1) / files.length);
+    await checkpoint((fileIndex + 1) / files.length);
   }
 
   if (tracks.length === 0) throw new UnsupportedFileError(describeRefusals(refusedFiles));

@@ -12,7 +12,7 @@ import type { GpxImportContext, GpxSelection, TrackPreview } from './types';
 
 /** Stores the selected tracks, none of them a duplicate, in one transaction. */
 export function saveGpxSelection(
-  { services, readTracks, reportProgress }: GpxImportContext,
+  { services, readTracks, checkpoint }: GpxImportContext,
   { routeTracks, rideTracks, vehicleId }: GpxSelection,
 ): Promise<void> {
   const nowMs = services.adapters.getNowMs();
@@ -25,7 +25,7 @@ export function saveGpxSelection(
   ): Promise<void> {
     for (const { file, trackIndex } of previews) {
       await saveTrack((await readTracks(file))[trackIndex]);
-      reportProgress(++savedCount / trackCount);
+      await checkpoint(++savedCount / trackCount);
     }
   }
 

@@ -2,6 +2,7 @@ import type { FileReference } from '@/adapters/types';
 import type { GpxTrack } from '@/lib/gpx/gpxTrack';
 import type { ReplayedTrack } from '@/lib/gpx/replayTrack';
 import type { Services } from '../createServices';
+import type { Checkpoint } from '../dataTransfer';
 
 /** What one track of a file would become. It holds no points, so any number of files fit. */
 export interface TrackPreview {
@@ -38,6 +39,5 @@ export interface GpxSelection {
 export interface GpxImportContext {
   services: Pick<Services, 'adapters' | 'database' | 'settings'>;
   readTracks(file: FileReference): Promise<GpxTrack[]>;
-  /** Receives a fraction from 0 to 1. Throwing from it cancels the step, which changes nothing. */
-  reportProgress(fraction: number): void;
+  checkpoint: Checkpoint;
 }

@@ -38,5 +38,5 @@ test('an exported log adds nothing to its own vehicle', async ({ app, page }) =>
   await app.restart('/settings');
   await app.pickFiles(/^Import data/, { 'log.csv': csv });
 
-  await expect(app.getButton('Nothing new to import')).toBeVisible();
+  await expect(app.getText('Nothing new to import')).toBeVisible();
 });

@@ -93,6 +93,7 @@ test('service records', async ({ app }) => {
   await app.fill('Note', 'Dry wax, tension checked');
   await app.press('Save');
   await expect(app.getText('Service history')).toBeVisible();
+  await expect(app.getText('Chain lube marked done')).toBeHidden();
   await app.getButton(/^Chain lube, /).scrollIntoViewIfNeeded();
   await app.capture('service-history');
   await app.press(/^Chain lube, /);

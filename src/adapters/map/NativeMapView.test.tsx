@@ -113,7 +113,38 @@ test('follows again after a tap, which is no gesture', () => {
   expect(map.getCamera().zoom).toBe(TARGET.zoom);
 });
 
+test('follows again while another finger rests on a control', () => {
+  const { animateToTarget } = renderMap();
+
+  fireTouch('touchStart', 0);
+  fireTouch('touchEnd', 0, 1);
+  animateToTarget();
+
+  expect(mockNativeMap.setCamera).toHaveBeenLastCalledWith(expect.objectContaining({ zoom: 15 }));
+});
+
+test('applies a transition that ended under a finger once it lifts', () => {
+  const { animateToTarget } = renderMap();
+  fireTouch('touchStart', 0);
+  animateToTarget();
+
+  fireTouch('touchEnd', 0, 0);
+
+  expect(mockNativeMap.setCamera).toHaveBeenLastCalledWith(expect.objectContaining({ zoom: 15 }));
+});
+
+test('applies a transition that ended before the map was ready', () => {
+  renderMap().animateToTarget();
+  mockNativeMap.setCamera.mockClear();
+
+  fireEvent(getNativeMap(), 'mapReady');
+
+  expect(mockNativeMap.setCamera).toHaveBeenCalledWith(expect.objectContaining({ zoom: 15 }));
+});
+
 test.each([
+  ['a double tap', () => fireEvent(getNativeMap(), 'doublePress')],
+  ['a two-finger tap', () => fireTouch('touchStart', 0, 2)],
   ['a drag', () => fireTouch('touchMove', 30)],
   ['a pinch', () => fireTouch('touchMove', 0, 2)],
   ["Android's isGesture", () => fireRegionChange(true)],

@@ -14,13 +14,19 @@ const APPLE_LEGAL_LABEL_HEIGHT = 16;
 
 const GOOGLE_LOGO_WIDTH = 80;
 
-const NativeLine = memo(function NativeLine({ points, color, width }: MapLine) {
+const NativeLine = memo(function NativeLine({
+  points,
+  color,
+  width,
+  zIndex,
+}: MapLine & { zIndex: number }) {
   const strokeColor = useColors()[color];
   return (
     <Polyline
       coordinates={points.map(toCoordinate)}
       strokeColor={strokeColor}
       strokeWidth={width}
+      zIndex={zIndex}
     />
   );
 });
@@ -47,9 +53,15 @@ export function NativeMapView(props: MapRendererProps & { onTilesLoaded?(): void
   const colorSchemeName = useColorSchemeName();
   const mapRef = useRef<ReactNativeMap>(null);
   const controller = useCameraController(props);
-  const { touchHandlers, mapHandlers } = useNativeCamera(mapRef, controller, props);
+  const { touchHandlers, mapHandlers, applyCamera } = useNativeCamera(mapRef, controller, props);
   // Android throws if padding is set before the map exists; each theme has a map of its own.
   const [readySchemeName, setReadySchemeName] = useState<string | null>(null);
+
+  function handleMapReady(): void {
+    setReadySchemeName(colorSchemeName);
+    // Android drops each camera that is set before the map exists.
+    applyCamera();
+  }
 
   return (
     <View
@@ -71,13 +83,13 @@ export function NativeMapView(props: MapRendererProps & { onTilesLoaded?(): void
         toolbarEnabled={false}
         showsCompass={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setReadySchemeName(colorSchemeName)}
+        onMapReady={handleMapReady}
         onMapLoaded={onTilesLoaded}
         {...(readySchemeName === colorSchemeName && getAttributionProps(props))}
         {...(isInteractive && mapHandlers)}
       >
         {lines.map((line, index) => (
-          <NativeLine key={index} {...line} />
+          <NativeLine key={index} zIndex={index} {...line} />
         ))}
         {markers.map(({ kind, position }) => (
           <Marker key={kind} coordinate={toCoordinate(position)} anchor={{ x: 0.5, y: 0.5 }}>

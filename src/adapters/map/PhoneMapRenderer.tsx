@@ -22,6 +22,8 @@ export function PhoneMapRenderer({ ref, ...props }: MapRendererProps): ReactElem
   return (
     <>
       <NativeMapView
+        // Its camera never moves, so the visible map must not reuse this instance.
+        key="hidden"
         {...props}
         isInteractive={false}
         onCameraChange={undefined}

@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useRef } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 import type ReactNativeMap from 'react-native-maps';
 import type { Details, MapViewProps, Region } from 'react-native-maps';
@@ -13,7 +13,12 @@ const TOUCH_SLOP = 10;
 interface NativeCameraHandlers {
   /** For a view around the map: Apple Maps does not tell a gesture from a programmatic move. */
   touchHandlers: Pick<ViewProps, 'onTouchStart' | 'onTouchMove' | 'onTouchEnd' | 'onTouchCancel'>;
-  mapHandlers: Pick<MapViewProps, 'onPanDrag' | 'onRegionChange' | 'onRegionChangeComplete'>;
+  mapHandlers: Pick<
+    MapViewProps,
+    'onPanDrag' | 'onDoublePress' | 'onRegionChange' | 'onRegionChangeComplete'
+  >;
+  /** Sets the map to the controller's camera, unless a finger or a gesture controls the map. */
+  applyCamera(): void;
 }
 
 /** Keeps the native map and `controller` in step. The map leads from a gesture to the next frame. */
@@ -22,18 +27,24 @@ export function useNativeCamera(
   controller: CameraController,
   { size, onGesture }: Pick<MapRendererProps, 'size' | 'onGesture'>,
 ): NativeCameraHandlers {
-  const touchOriginRef = useRef<Point>({ x: 0, y: 0 });
+  /** Null while no finger is on the map. */
+  const touchOriginRef = useRef<Point>(null);
   const isMapLeadingRef = useRef(false);
   const cameraFromMapRef = useRef<Camera>(null);
 
+  function applyCamera(): void {
+    if (touchOriginRef.current || isMapLeadingRef.current) return;
+    mapRef.current?.setCamera(toNativeCamera(controller.viewStore.getState(), size));
+  }
+
+  const handleCameraChange = useEffectEvent((camera: Camera) => {
+    if (camera === cameraFromMapRef.current) return;
+    isMapLeadingRef.current = false;
+    applyCamera();
+  });
   useEffect(
-    () =>
-      controller.viewStore.subscribe((camera) => {
-        if (camera === cameraFromMapRef.current) return;
-        isMapLeadingRef.current = false;
-        mapRef.current?.setCamera(toNativeCamera(camera, size));
-      }),
-    [controller, mapRef, size],
+    () => controller.viewStore.subscribe((camera) => handleCameraChange(camera)),
+    [controller],
   );
 
   function handleGesture(): void {
@@ -54,27 +65,36 @@ export function useNativeCamera(
 
   function handleTouchStart({ nativeEvent }: GestureResponderEvent): void {
     touchOriginRef.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
-    controller.setIsLocked(true);
+    if (nativeEvent.touches.length > 1) handleGesture();
   }
 
   function handleTouchMove({
     nativeEvent: { pageX, pageY, touches },
   }: GestureResponderEvent): void {
-    const { x, y } = touchOriginRef.current;
-    if (touches.length > 1 || Math.hypot(pageX - x, pageY - y) > TOUCH_SLOP) handleGesture();
+    const origin = touchOriginRef.current;
+    const isDrag = origin === null || Math.hypot(pageX - origin.x, pageY - origin.y) > TOUCH_SLOP;
+    if (isDrag || touches.length > 1) handleGesture();
+  }
+
+  /** Ignores the remaining touches: one that began on another view never ends here. */
+  function handleTouchEnd(): void {
+    touchOriginRef.current = null;
+    applyCamera();
   }
 
   return {
     touchHandlers: {
       onTouchStart: handleTouchStart,
       onTouchMove: handleTouchMove,
-      onTouchEnd: ({ nativeEvent }) => controller.setIsLocked(nativeEvent.touches.length > 0),
-      onTouchCancel: () => controller.setIsLocked(false),
+      onTouchEnd: handleTouchEnd,
+      onTouchCancel: handleTouchEnd,
     },
     mapHandlers: {
       onPanDrag: handleGesture,
+      onDoublePress: handleGesture,
       onRegionChange: handleRegionChange,
       onRegionChangeComplete: handleRegionChange,
     },
+    applyCamera,
   };
 }

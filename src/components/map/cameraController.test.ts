@@ -41,6 +41,16 @@ test('starts no frame loop for GPS drift at a standstill', () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
+test('goes to a distant target in one frame', () => {
+  const controller = createCameraController(CAMERA, FOCUS_OFFSET);
+  const transition = buildTransition(20_000, 0);
+
+  controller.animateCamera(transition);
+  jest.advanceTimersByTime(20);
+
+  expect(getDistanceM(transition.camera.center, controller.getCamera().center)).toBeCloseTo(0);
+});
+
 test('a gesture ends the running transition', () => {
   const controller = createCameraController(CAMERA, FOCUS_OFFSET);
   controller.animateCamera(buildTransition(20, 20));

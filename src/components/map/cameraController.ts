@@ -6,6 +6,7 @@ import {
   getMotionDurationMs,
   interpolateCamera,
   isNegligible,
+  isTooFarToAnimate,
 } from '@/lib/navigation/interpolateCamera';
 
 /**
@@ -18,8 +19,6 @@ export interface CameraController extends MapHandle {
   /** Adopts the view camera that a pan or pinch has produced. */
   setViewCamera(viewCamera: Camera): void;
   setFocusOffset(focusOffset: Point): void;
-  /** While locked, transitions are dropped, so that they do not compete with a finger. */
-  setIsLocked(isLocked: boolean): void;
 }
 
 export function createCameraController(
@@ -28,7 +27,6 @@ export function createCameraController(
 ): CameraController {
   let camera = initialCamera;
   let focusOffset = initialFocusOffset;
-  let isLocked = false;
   let motion: { from: Camera; transition: CameraTransition; startMs: number } | null = null;
   let frameId: number | undefined;
   const viewStore = createStore(() => panCamera(camera, focusOffset));
@@ -61,11 +59,11 @@ export function createCameraController(
     getCamera: () => camera,
     stopCamera,
     animateCamera(transition) {
-      if (isLocked) return;
       advanceMotion();
       stopCamera();
       if (isNegligible(camera, transition)) return;
-      motion = { from: camera, transition, startMs: performance.now() };
+      const from = isTooFarToAnimate(camera, transition) ? transition.camera : camera;
+      motion = { from, transition, startMs: performance.now() };
       frameId = requestAnimationFrame(drawFrame);
     },
     setViewCamera(viewCamera) {
@@ -76,10 +74,6 @@ export function createCameraController(
     setFocusOffset(offset) {
       focusOffset = offset;
       publishCamera();
-    },
-    setIsLocked(value) {
-      isLocked = value;
-      if (isLocked) stopCamera();
     },
   };
 }

@@ -1,5 +1,5 @@
 import { getDistanceM, movePosition, wrapDegrees } from '@/lib/geo/distance';
-import type { Camera } from '@/lib/geo/projection';
+import { type Camera, getMetresPerPoint } from '@/lib/geo/projection';
 import { MS_PER_SECOND } from '@/lib/time';
 
 /** Covers one missed fix. Any longer, the camera would run on after the signal is lost. */
@@ -9,6 +9,9 @@ const MAX_EXTRAPOLATION_MS = 1500;
 const STANDSTILL_DRIFT_M = 3;
 /** Off route, that drift changes the zoom by up to this much. */
 const STANDSTILL_DRIFT_ZOOM = 0.1;
+
+/** In points, about three screens. A longer transition is a blur that loads every tile on its way. */
+const MAX_ANIMATED_DISTANCE = 2500;
 
 export interface CameraTransition {
   camera: Camera;
@@ -30,6 +33,12 @@ export function isNegligible(from: Camera, { camera, speedMps }: CameraTransitio
     camera.headingDeg === from.headingDeg &&
     getDistanceM(from.center, camera.center) < STANDSTILL_DRIFT_M
   );
+}
+
+/** Returns whether `transition` should start at its target, as after a time in the background. */
+export function isTooFarToAnimate(from: Camera, { camera }: CameraTransition): boolean {
+  const metresPerPoint = Math.max(getMetresPerPoint(from), getMetresPerPoint(camera));
+  return getDistanceM(from.center, camera.center) > MAX_ANIMATED_DISTANCE * metresPerPoint;
 }
 
 function interpolateAngle(fromDeg: number, toDeg: number, fraction: number): number {

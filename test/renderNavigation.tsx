@@ -15,9 +15,13 @@ function layOut(testId: string) {
   if (view) fireEvent(view, 'layout', { nativeEvent: { layout } });
 }
 
-/** Opens a 2 km route with one right turn. `riddenPath` is the way that the rider goes. */
-export async function renderNavigation({ riddenPath = ROUTE_PATH, ...options } = {}) {
-  const points = parsePath(ROUTE_PATH);
+/** Opens a route, by default 2 km with one right turn. `riddenPath` is the way that the rider goes. */
+export async function renderNavigation({
+  routePath = ROUTE_PATH,
+  riddenPath = routePath,
+  ...options
+} = {}) {
+  const points = parsePath(routePath);
   const route = {
     id: 'route-1',
     name: 'Canal path',

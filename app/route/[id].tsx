@@ -6,14 +6,14 @@ import { Screen } from '@/components/common/Screen';
 import { RouteRide } from '@/components/navigation/RouteRide';
 import { getRoute } from '@/db/routeRepository';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { RouteDirection } from '@/lib/navigation/preparedRoute';
 
 export default function NavigationScreen(): ReactElement {
-  const { id, direction } = useLocalSearchParams<{ id: string; direction?: string }>();
+  const { id, direction } = useLocalSearchParams<{ id: string; direction?: RouteDirection }>();
   const query = useDatabaseQuery(['route', id], (sql) => getRoute(sql, id), { isImmutable: true });
-  const isReversed = direction === 'reverse';
 
   if (query.data) {
-    return <RouteRide key={`${id} ${direction}`} route={query.data} isReversed={isReversed} />;
+    return <RouteRide key={`${id} ${direction}`} route={query.data} direction={direction} />;
   }
   return (
     <Screen>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAction } from './useAction';
 import { useIsRideActive } from './useRecorder';
@@ -13,13 +14,14 @@ interface RouteRide {
   retryStart(): void;
 }
 
-/** Assigns `routeId` to the active ride, or starts a ride on it as soon as one can start. */
+/** While the screen is focused, assigns `routeId` to the active ride or starts a ride on it. */
 export function useRouteRide(routeId: string): RouteRide {
   const { rideRecorder } = useServices();
   const { vehicle, blocker, canStart } = useRideReadiness();
   const { start } = useRideCommands();
   const assignRoute = useAction(() => rideRecorder.setRoute(routeId));
   const isRideActive = useIsRideActive();
+  const isFocused = useIsFocused();
   const [hasStarted, setHasStarted] = useState(isRideActive);
   const [hasStartFailed, setHasStartFailed] = useState(false);
   if (isRideActive && !hasStarted) setHasStarted(true);
@@ -33,7 +35,9 @@ export function useRouteRide(routeId: string): RouteRide {
     if (isRideActive) assignRoute.run();
     else if (canStart && !hasStarted) startRide();
   });
-  useEffect(() => attachRide(), [canStart, routeId]);
+  useEffect(() => {
+    if (isFocused) attachRide();
+  }, [isFocused, canStart, routeId]);
 
   return { hasStarted, blocker, hasStartFailed, retryStart: startRide };
 }

@@ -1,14 +1,16 @@
+import { Stack } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapHandle } from '@/adapters/mapTypes';
 import { RecordingNotices } from '@/components/ride/RecordingNotices';
 import { spacing } from '@/constants/theme';
+import { useAppSize } from '@/hooks/useAppSize';
 import { useColors } from '@/hooks/useColors';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useRouteNavigator } from '@/hooks/useRouteNavigator';
 import { zoomCamera } from '@/lib/map/zoomCamera';
 import type { Route } from '@/lib/models';
+import type { RouteDirection } from '@/lib/navigation/preparedRoute';
 import { FollowingTurnChip } from './FollowingTurnChip';
 import { MapControls } from './MapControls';
 import { NavigationMap } from './NavigationMap';
@@ -24,18 +26,16 @@ const ZOOM_DURATION_MS = 250;
 
 interface NavigationViewProps {
   route: Route;
-  isReversed: boolean;
+  direction?: RouteDirection;
 }
 
 /** The full-screen map, under a banner and a panel: above and below it, or in a side column. */
-export function NavigationView({ route, isReversed }: NavigationViewProps): ReactElement {
-  const navigator = useRouteNavigator(route, isReversed);
+export function NavigationView({ route, direction }: NavigationViewProps): ReactElement {
+  const navigator = useRouteNavigator(route, direction);
   const mapRef = useRef<MapHandle>(null);
   const [visibleArea, setVisibleArea] = useState<LayoutRectangle | null>(null);
   const insets = useSafeAreaInsets();
-  const { size, onLayout } = useLayoutSize();
-  const frame = useSafeAreaFrame();
-  const { width, height } = size ?? frame;
+  const { width, height } = useAppSize();
   const isLandscape = width > height;
   const isCompact = width < MIN_REGULAR_WIDTH || height < MIN_REGULAR_HEIGHT;
   const margin = isCompact ? spacing.sm : spacing.lg;
@@ -61,10 +61,11 @@ export function NavigationView({ route, isReversed }: NavigationViewProps): Reac
   return (
     <View
       testID="navigationView"
-      onLayout={onLayout}
       onStartShouldSetResponderCapture={observeTouch}
       style={[styles.screen, { backgroundColor: useColors().background }]}
     >
+      {/* On iOS, a drag of the map to the right would otherwise go back. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
       {visibleArea && (
         <NavigationMap mapRef={mapRef} navigator={navigator} visibleArea={visibleArea} />
       )}

@@ -6,18 +6,19 @@ import { Screen, ScreenContent } from '@/components/common/Screen';
 import { StartPrompt } from '@/components/ride/StartPrompt';
 import { useRouteRide } from '@/hooks/useRouteRide';
 import type { Route } from '@/lib/models';
+import type { RouteDirection } from '@/lib/navigation/preparedRoute';
 import { NavigationView } from './NavigationView';
 import { RoutePreview } from './RoutePreview';
 
 interface RouteRideProps {
   route: Route;
-  isReversed: boolean;
+  direction?: RouteDirection;
 }
 
 /** Navigates `route` once its ride is being recorded; until then, shows what is missing. */
-export function RouteRide({ route, isReversed }: RouteRideProps): ReactElement {
+export function RouteRide({ route, direction }: RouteRideProps): ReactElement {
   const { hasStarted, blocker, hasStartFailed, retryStart } = useRouteRide(route.id);
-  if (hasStarted) return <NavigationView route={route} isReversed={isReversed} />;
+  if (hasStarted) return <NavigationView route={route} direction={direction} />;
 
   return (
     <Screen>

@@ -4,11 +4,12 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { EmptyState } from '@/components/common/EmptyState';
-import { MenuSheet } from '@/components/common/Sheet';
+import { type MenuItem, MenuSheet } from '@/components/common/Sheet';
 import { spacing } from '@/constants/theme';
 import type { RouteSummary } from '@/db/routeRepository';
 import { useRecorder } from '@/hooks/useRecorder';
 import { useDeleteRoute } from '@/hooks/useRoutes';
+import type { RouteDirection } from '@/lib/navigation/preparedRoute';
 import { RenameRouteSheet } from './RenameRouteSheet';
 import { RouteRow } from './RouteRow';
 
@@ -17,8 +18,17 @@ interface Overlay {
   route: RouteSummary;
 }
 
-function openNavigation(route: RouteSummary, options?: { direction: 'reverse' }): void {
+function openNavigation(route: RouteSummary, options?: { direction: RouteDirection }): void {
   router.navigate({ pathname: '/route/[id]', params: { id: route.id, ...options } });
+}
+
+const DIRECTION_ITEMS = {
+  forward: { label: 'Ride forwards', icon: 'arrow-up' },
+  reverse: { label: 'Ride in reverse', icon: 'swap-vertical' },
+} as const;
+
+function createRideItem(route: RouteSummary, direction: RouteDirection): MenuItem {
+  return { ...DIRECTION_ITEMS[direction], onPress: () => openNavigation(route, { direction }) };
 }
 
 export function RouteList({ routes }: { routes: RouteSummary[] }): ReactElement {
@@ -66,11 +76,11 @@ export function RouteList({ routes }: { routes: RouteSummary[] }): ReactElement 
           title={overlay.route.name}
           onDismiss={closeOverlay}
           items={[
-            {
-              label: 'Ride in reverse',
-              icon: 'swap-vertical',
-              onPress: () => openNavigation(overlay.route, { direction: 'reverse' }),
-            },
+            // A tap on the active route's row resumes it in the direction that it was ridden in.
+            ...(overlay.route.id === activeRouteId
+              ? [createRideItem(overlay.route, 'forward')]
+              : []),
+            createRideItem(overlay.route, 'reverse'),
             {
               label: 'Rename',
               icon: 'pencil-outline',

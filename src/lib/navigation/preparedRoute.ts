@@ -3,6 +3,8 @@ import { type MeasuredLine, measureLine } from './measuredLine';
 import { buildSegmentIndex, type SegmentIndex } from './segmentIndex';
 import { findTurns, type Turn } from './turns';
 
+export type RouteDirection = 'forward' | 'reverse';
+
 /** What guidance derives from a route's points once, when the route is opened. */
 export interface PreparedRoute {
   line: MeasuredLine;

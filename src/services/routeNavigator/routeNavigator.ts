@@ -33,9 +33,11 @@ export interface RouteNavigator {
   recenter(): void;
 }
 
+/** The first fix continues the progress of `resumedGuidance`, which must be for the same points. */
 export function createRouteNavigator(
   { adapters, settings, rideRecorder }: Omit<Services, 'database'>,
   points: LatLon[],
+  resumedGuidance: Guidance | null = null,
 ): RouteNavigator {
   const route = prepareRoute(points);
   const drawRoute = createRouteDrawer(route.line);
@@ -51,11 +53,11 @@ export function createRouteNavigator(
   );
 
   function handleRecorderState({ latestFix, speedMps }: RecorderState): void {
-    const previous = store.getState().guidance;
-    const previousRider = previous?.match.rider ?? null;
-    if (latestFix === null || latestFix.timestampMs === previousRider?.timestampMs) return;
+    const shown = store.getState().guidance;
+    if (latestFix === null || latestFix.timestampMs === shown?.match.rider.timestampMs) return;
 
-    const rider = updateRider(previousRider, latestFix, speedMps);
+    const previous = shown ?? resumedGuidance;
+    const rider = updateRider(previous?.match.rider ?? null, latestFix, speedMps);
     const guidance = updateGuidance(route, previous, rider);
     const drawing = drawRoute(rider.position, getShownProgressM(guidance.match));
     store.setState({ guidance, drawing });

@@ -6,7 +6,6 @@ import {
   updateDimming,
 } from '@/lib/navigation/dimming';
 import type { Guidance } from '@/lib/navigation/guidance';
-import { createSerialQueue } from '@/lib/serialQueue';
 
 /** Fixes may stop at a standstill, so the timeouts are also checked at this interval. */
 const CHECK_INTERVAL_MS = 1000;
@@ -22,8 +21,6 @@ export function createScreenDimmer({
   brightness,
   getNowMs,
 }: Pick<DeviceAdapters, 'brightness' | 'getNowMs'>): ScreenDimmer {
-  // Dimming reads the brightness before it sets it; a restore must not overtake it.
-  const enqueue = createSerialQueue();
   let state = createDimmingState(getNowMs());
   let isEnabled = false;
   let isDimmed = false;
@@ -32,9 +29,9 @@ export function createScreenDimmer({
     const isDimmingDue = isEnabled && shouldDim(state, getNowMs());
     if (isDimmingDue === isDimmed) return;
     isDimmed = isDimmingDue;
-    enqueue(() => (isDimmingDue ? brightness.dim(DIMMED_BRIGHTNESS) : brightness.restore()))
-      // Navigation carries on at the current brightness.
-      .catch(() => undefined);
+    const change = isDimmed ? brightness.dim(DIMMED_BRIGHTNESS) : brightness.restore();
+    // Navigation carries on at the current brightness.
+    change.catch(() => undefined);
   }
 
   function handleTouch(): void {

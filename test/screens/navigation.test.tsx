@@ -128,6 +128,18 @@ describe('guidance', () => {
     expect(screen.getByLabelText('Then 500 m, Turn right')).toBeOnTheScreen();
   });
 
+  test('off route, the distance left includes the way to the line', async () => {
+    await (await renderNavigation({ riddenPath: '-5000,500 -4000,500' })).rideOn(1);
+
+    expect(screen.getByText('6.5 km to go')).toBeOnTheScreen();
+  });
+
+  test('shows no progress before the rider has joined the route', async () => {
+    await (await renderNavigation({ riddenPath: '-5000,500 -4000,500' })).rideOn(1);
+
+    expect(screen.getByLabelText('Route progress')).toHaveAccessibilityValue({ now: 0 });
+  });
+
   test('in reverse, the right turn is a left turn', async () => {
     const url = '/route/route-1?direction=reverse';
 

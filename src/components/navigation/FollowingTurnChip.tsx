@@ -52,6 +52,8 @@ export function FollowingTurnChip({
 const styles = StyleSheet.create({
   chip: {
     height: 44,
+    // The system bars of a small rotated phone leave less than that between banner and panel.
+    flexShrink: 1,
     paddingHorizontal: spacing.lg,
     gap: spacing.sm,
     borderRadius: radii.pill,

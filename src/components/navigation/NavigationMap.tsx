@@ -16,7 +16,7 @@ const BEHIND_STYLE = { color: 'outline', width: 8 } as const;
 const AHEAD_STYLE = { color: 'routeLine', width: 10 } as const;
 /** The rider is drawn low, since the road ahead matters most, but clear of the Recenter chip. */
 const ROAD_BEHIND_FRACTION = 0.22;
-const MIN_ROAD_BEHIND_HEIGHT = 96;
+const MIN_ROAD_BEHIND_HEIGHT = 104;
 
 interface NavigationMapProps {
   mapRef: RefObject<MapHandle | null>;

@@ -8,17 +8,22 @@ import { useRecorder } from '@/hooks/useRecorder';
 import { useServices } from '@/hooks/useServices';
 import { joinMeasurement } from '@/lib/format/numberFormatter';
 import { estimateArrivalMs } from '@/lib/navigation/arrivalTime';
+import type { Guidance } from '@/lib/navigation/guidance';
 import { formatDistanceAhead } from '@/lib/navigation/maneuverText';
 import { toLocalIsoDateTime } from '@/lib/time';
 import type { RouteNavigator } from '@/services/routeNavigator/routeNavigator';
 import { MAX_OVERLAY_TEXT_SCALE } from './textScale';
 
-function useRemainingM({ store, route }: RouteNavigator): number {
-  return useStore(store, (state) => state.guidance?.remainingM ?? route.line.lengthM);
+/** Off route, the bar holds the last progress that was ridden, not that of the nearest point. */
+function getProgressFraction(guidance: Guidance | null, lengthM: number): number {
+  return guidance?.status === 'arrived' ? 1 : (guidance?.match.anchor?.progressM ?? 0) / lengthM;
 }
 
 export function RouteProgressBar({ navigator }: { navigator: RouteNavigator }): ReactElement {
-  const fraction = 1 - useRemainingM(navigator) / navigator.route.line.lengthM;
+  const { store, route } = navigator;
+  const fraction = useStore(store, (state) =>
+    getProgressFraction(state.guidance, route.line.lengthM),
+  );
   return <ProgressBar label="Route progress" fraction={fraction} />;
 }
 
@@ -27,7 +32,8 @@ export function RouteRemainder({ navigator }: { navigator: RouteNavigator }): Re
   const formatter = useFormatter();
   const { getNowMs } = useServices().adapters;
   const totals = useRecorder((state) => state.totals);
-  const remainingM = useRemainingM(navigator);
+  const { store, route } = navigator;
+  const remainingM = useStore(store, (state) => state.guidance?.remainingM ?? route.line.lengthM);
   const arrivalMs = remainingM > 0 ? estimateArrivalMs(remainingM, totals, getNowMs()) : null;
   const distance = joinMeasurement(formatDistanceAhead(remainingM, formatter));
 

@@ -25,6 +25,7 @@ export interface Maneuver {
 export interface Guidance {
   status: 'onRoute' | 'offRoute' | 'wrongWay' | 'arrived';
   match: RouteMatch;
+  /** Off route, includes the straight distance to the line. */
   remainingM: number;
   nextManeuver: Maneuver;
   /** The manoeuvre after next, if it is close. */
@@ -72,11 +73,12 @@ export function updateGuidance(
     CLOSE_MANEUVER_TIME_S * rider.speedMps,
   );
   const isClose = nextManeuver.kind !== 'finish' && maneuverAfterNext.distanceM <= closeDistanceM;
+  const rejoinDistanceM = match.isOnRoute ? 0 : match.lineDistanceM;
 
   return {
     status,
     match,
-    remainingM: status === 'arrived' ? 0 : line.lengthM - progressM,
+    remainingM: status === 'arrived' ? 0 : rejoinDistanceM + line.lengthM - progressM,
     nextManeuver,
     followingManeuver: isClose ? maneuverAfterNext : null,
     distanceSinceTurnM:

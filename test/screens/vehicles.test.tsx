@@ -1,6 +1,6 @@
 import { insertFuelEntry } from '@/db/fuelEntryRepository';
 import { insertMaintenanceRecord, insertMaintenanceTask } from '@/db/maintenanceRepository';
-import { listVehicles } from '@/db/vehicleRepository';
+import { getVehicle, listVehicles } from '@/db/vehicleRepository';
 import { buildFuelLog } from '@test/builders/fuel';
 import { buildRecord, buildTask } from '@test/builders/maintenance';
 import { buildRide, buildVehicle } from '@test/builders/records';
@@ -46,6 +46,23 @@ describe('the form', () => {
     await press('Save');
     expect(screen.getByRole('button', { name: /^Commuter, Bicycle, 0 km/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Add fill-up/ })).toBeNull();
+  });
+
+  test.each([
+    ['/vehicle/new?select=true', 'Golf'],
+    ['/vehicle/new', 'Ténéré 700'],
+  ])('adding Golf at %s leaves %s selected for riding', async (url, expectedName) => {
+    const { services } = await renderApp({
+      url,
+      vehicles,
+      settings: { lastVehicleId: 'vehicle-1' },
+    });
+    await fill('Name', 'Golf');
+    await press('Save');
+    const { lastVehicleId } = services.settings.store.getState();
+    expect(await services.database.read((sql) => getVehicle(sql, lastVehicleId))).toMatchObject({
+      name: expectedName,
+    });
   });
 
   test('a name in use shows an error and stores nothing', async () => {

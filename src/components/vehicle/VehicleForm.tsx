@@ -28,19 +28,22 @@ interface VehicleFormProps {
   /** Null for a new vehicle. */
   vehicle: VehicleWithTotals | null;
   allVehicles: readonly Vehicle[];
+  onInserted?(vehicleId: string): void;
 }
 
-export function VehicleForm({ vehicle, allVehicles }: VehicleFormProps): ReactElement {
+export function VehicleForm({ vehicle, allVehicles, onInserted }: VehicleFormProps): ReactElement {
   const formatter = useFormatter();
   const { createId, getNowMs } = useServices().adapters;
   const form = useDefinedForm(defineVehicleForm(formatter, vehicle, allVehicles));
   const { control, setValue } = form;
   const [selectedType, isMotorised] = useWatch({ control, name: ['type', 'motorised'] });
 
-  const formScreen = useFormScreen(form, (sql, details: VehicleDetails) => {
+  const formScreen = useFormScreen(form, async (sql, details: VehicleDetails) => {
     if (vehicle) return updateVehicle(sql, vehicle.id, details);
+    const id = createId();
     const createdAt = new Date(getNowMs()).toISOString();
-    return insertVehicle(sql, { ...details, id: createId(), archived: false, createdAt });
+    await insertVehicle(sql, { ...details, id, archived: false, createdAt });
+    onInserted?.(id);
   });
 
   function selectType(type: VehicleType): void {

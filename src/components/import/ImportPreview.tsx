@@ -16,7 +16,7 @@ export function NothingNewNotice(): ReactElement {
       icon="check-circle-outline"
       tone="positive"
       title="Nothing new to import"
-      message="Waywiser already has everything that it can use from this."
+      message="Every usable item is already in Waywiser."
     />
   );
 }

@@ -1,4 +1,5 @@
 import { getRoute } from '@/db/routeRepository';
+import type { Route } from '@/lib/models';
 import type { Services } from '@/services/createServices';
 import type { SimulatedGps } from './simulatedGps';
 
@@ -9,11 +10,13 @@ function isOpenRouteReversed(): boolean {
 
 /** Puts the simulated rider on the route of the current ride, whenever that changes. */
 export function followOpenRoute({ rideRecorder, database }: Services, gps: SimulatedGps): void {
-  rideRecorder.store.subscribe(async ({ currentRide }, previous) => {
-    if (currentRide === previous.currentRide) return;
-    const routeId = currentRide?.routeId;
+  async function readRoute(routeId?: string | null): Promise<Route | null> {
     const route = routeId ? await database.read((sql) => getRoute(sql, routeId)) : null;
     if (isOpenRouteReversed()) route?.points.reverse();
-    gps.setRoute(route);
+    return route;
+  }
+
+  rideRecorder.store.subscribe(({ currentRide }, previous) => {
+    if (currentRide !== previous.currentRide) gps.setRoute(readRoute(currentRide?.routeId));
   });
 }

@@ -30,8 +30,11 @@ export interface SimulatedGps {
   store: StoreApi<Simulation>;
   location: LocationAdapter;
   getNowMs(): number;
-  /** Moves the rider to the start of `route`, unless on it already. Null selects the loop. */
-  setRoute(route: Route | null): void;
+  /**
+   * Moves the rider to the start of `route`, unless on it already. Null selects the loop. Fixes
+   * wait until `route` resolves, so none of them lies on the previous course.
+   */
+  setRoute(route: Promise<Route | null>): void;
   /** Skips ahead, and resolves once the fixes of those seconds are stored. */
   advance(durationS: number): Promise<void>;
 }
@@ -55,6 +58,7 @@ const TICK_INTERVAL_MS = 100;
 export function createSimulatedGps(): SimulatedGps {
   const loop = { line: measureLine(generateCourse(1, COURSE_LENGTH_M)), isLoop: true };
   let course: Course = loop;
+  let courseChange = Promise.resolve();
   const store = createStore(
     persist(() => INITIAL_SIMULATION, {
       name: 'waywiser-dev.simulation',
@@ -71,6 +75,7 @@ export function createSimulatedGps(): SimulatedGps {
 
   /** Moves the clock on by `skippedMs`, and delivers one fix for each second that has passed. */
   async function deliverFixes(skippedMs: number): Promise<void> {
+    await courseChange;
     store.setState(({ clockOffsetMs }) => ({ clockOffsetMs: clockOffsetMs + skippedMs }));
     let simulation = store.getState();
     const fixes: Fix[] = [];
@@ -85,7 +90,7 @@ export function createSimulatedGps(): SimulatedGps {
     if (fixes.length > 0 && hasSignal && access === 'granted') await handleFixes?.(fixes);
   }
 
-  function setRoute(route: Route | null): void {
+  function changeCourse(route: Route | null): void {
     course = route ? { line: measureLine(route.points), isLoop: false } : loop;
     const routeId = route?.id ?? null;
     if (routeId !== store.getState().routeId) store.setState({ ...COURSE_START, routeId });
@@ -103,7 +108,9 @@ export function createSimulatedGps(): SimulatedGps {
   return {
     store,
     getNowMs,
-    setRoute,
+    setRoute(route) {
+      courseChange = route.then(changeCourse);
+    },
     advance: (durationS) => deliverFixes(durationS * MS_PER_SECOND),
     location: {
       getAccess: async () => store.getState().access,

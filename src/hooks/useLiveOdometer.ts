@@ -5,9 +5,11 @@ import { useRecorder } from './useRecorder';
 const RIDE_DISTANCE_STEP_M = 100;
 
 /** Returns the vehicle's total odometer in metres, including its ride that is not yet saved. */
-export function useLiveOdometer(vehicle: VehicleWithTotals): number {
+export function useLiveOdometer(vehicle: VehicleWithTotals, isLive = true): number {
   const rideStepCount = useRecorder(({ currentRide, totals }) =>
-    currentRide?.vehicleId === vehicle.id ? Math.round(totals.distanceM / RIDE_DISTANCE_STEP_M) : 0,
+    isLive && currentRide?.vehicleId === vehicle.id
+      ? Math.round(totals.distanceM / RIDE_DISTANCE_STEP_M)
+      : 0,
   );
   return vehicle.totalOdometerM + rideStepCount * RIDE_DISTANCE_STEP_M;
 }

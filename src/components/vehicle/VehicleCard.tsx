@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -26,7 +26,7 @@ const MAX_HEADER_TEXT_SCALE = 1.4;
 export function VehicleCard({ vehicle }: { vehicle: VehicleWithTotals }): ReactElement {
   const formatter = useFormatter();
   const { avgConsumptionLPer100Km } = useFuelSummary(vehicle);
-  const urgentTask = useMostUrgentTask(vehicle.id, useLiveOdometer(vehicle));
+  const urgentTask = useMostUrgentTask(vehicle.id, useLiveOdometer(vehicle, useIsFocused()));
   const typeDisplay = VEHICLE_TYPE_DISPLAY[vehicle.type];
   const odometer = formatter.formatOdometer(vehicle.totalOdometerM);
   const buttonCount = vehicle.motorised ? 2 : 1;

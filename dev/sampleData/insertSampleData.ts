@@ -63,6 +63,7 @@ async function insertSampleVehicle(
     type,
     motorised,
     startOdometerM,
+    odometerReadAt: null,
     tankCapacityL,
     archived: false,
     createdAt,

@@ -8,6 +8,7 @@ const INITIAL_SCHEMA = `
     type TEXT NOT NULL,
     motorised INTEGER NOT NULL,
     startOdometerM REAL NOT NULL,
+    odometerReadAt TEXT,
     tankCapacityL REAL,
     archived INTEGER NOT NULL,
     createdAt TEXT NOT NULL

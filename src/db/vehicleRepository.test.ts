@@ -40,8 +40,10 @@ test('the total odometer is the starting odometer plus saved rides', async () =>
 });
 
 describe('setOdometer', () => {
+  const READ_AT_MS = Date.parse('2027-01-11T10:00:00Z');
+
   test('moves the starting odometer by the difference', async () => {
-    await setOdometer(sql, 'vehicle-1', 12_500_000);
+    await setOdometer(sql, 'vehicle-1', 12_500_000, READ_AT_MS);
     expect(await getVehicle(sql, 'vehicle-1')).toMatchObject({
       startOdometerM: 12_490_000,
       totalOdometerM: 12_500_000,
@@ -50,12 +52,12 @@ describe('setOdometer', () => {
 
   test('does not count an unsaved ride twice', async () => {
     await insertUnsavedRide();
-    await setOdometer(sql, 'vehicle-1', 12_500_000);
+    await setOdometer(sql, 'vehicle-1', 12_500_000, READ_AT_MS);
     expect(await getVehicle(sql, 'vehicle-1')).toMatchObject({ totalOdometerM: 12_497_000 });
   });
 
   test('rejects a reading below the recorded distance', async () => {
-    await expect(setOdometer(sql, 'vehicle-1', 9999)).rejects.toThrow(RangeError);
+    await expect(setOdometer(sql, 'vehicle-1', 9999, READ_AT_MS)).rejects.toThrow(RangeError);
   });
 });
 

@@ -54,12 +54,16 @@ export async function setOdometer(
   sql: SqlDriver,
   vehicleId: string,
   readingM: number,
+  readAtMs: number,
 ): Promise<void> {
   const recordedDistanceM = await getRecordedDistanceM(sql, vehicleId);
   if (readingM < recordedDistanceM) {
     throw new RangeError(`readingM ${readingM} is below the recorded ${recordedDistanceM} m`);
   }
-  await updateVehicle(sql, vehicleId, { startOdometerM: readingM - recordedDistanceM });
+  await updateVehicle(sql, vehicleId, {
+    startOdometerM: readingM - recordedDistanceM,
+    odometerReadAt: new Date(readAtMs).toISOString(),
+  });
 }
 
 /** Sums the distance of a vehicle's rides, an unsaved one included. */

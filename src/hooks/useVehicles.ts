@@ -14,6 +14,7 @@ import {
 import type { VehicleWithTotals } from '@/lib/models';
 import { type Action, useDatabaseAction } from './useAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { useServices } from './useServices';
 
 /** All vehicles, archived ones included. */
 export function useVehicles(): UseQueryResult<VehicleWithTotals[]> {
@@ -38,10 +39,11 @@ export function useVehicleRecordCounts(vehicleId: string): UseQueryResult<Vehicl
 
 /** Takes a validated reading in metres, which rounding may have left below the recorded distance. */
 export function useSetOdometer(vehicleId: string): Action<number> {
+  const { getNowMs } = useServices().adapters;
   return useDatabaseAction(
     async (sql, readingM: number) => {
       const recordedDistanceM = await getRecordedDistanceM(sql, vehicleId);
-      await setOdometer(sql, vehicleId, Math.max(readingM, recordedDistanceM));
+      await setOdometer(sql, vehicleId, Math.max(readingM, recordedDistanceM), getNowMs());
     },
     { successMessage: 'Odometer updated' },
   );

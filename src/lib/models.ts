@@ -20,6 +20,8 @@ export interface Vehicle {
   type: VehicleType;
   motorised: boolean;
   startOdometerM: number;
+  /** When the dashboard reading that last moved `startOdometerM` was taken; null if none has. */
+  odometerReadAt: IsoDateTime | null;
   tankCapacityL: number | null;
   archived: boolean;
   createdAt: IsoDateTime;

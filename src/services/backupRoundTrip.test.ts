@@ -69,6 +69,7 @@ const vehicle = fc.record({
   type: fc.constantFrom(...VEHICLE_TYPES),
   motorised: fc.boolean(),
   startOdometerM: quantity,
+  odometerReadAt: fc.option(utcTime),
   tankCapacityL: fc.option(number(1, 500)),
   archived: fc.boolean(),
   createdAt: utcTime,

@@ -11,6 +11,7 @@ import { type FuelTable, readFuelTable } from '@/lib/fuelCsv/fuelTable';
 import type { ImportPlan, StoredVehicle } from '@/lib/fuelCsv/importPlan';
 import { getImportedEntryId } from '@/lib/fuelCsv/storedFillUps';
 import type { CalendarDate } from '@/lib/models';
+import { parseCalendarDate } from '@/lib/time';
 import type { Services } from './createServices';
 import { createCheckpoint, type TransferOptions } from './dataTransfer';
 import { readTextFile } from './textFiles';
@@ -61,6 +62,7 @@ async function ensureVehicle(
     id,
     motorised: true,
     startOdometerM: 0,
+    odometerReadAt: null,
     archived: false,
     createdAt,
   });
@@ -80,8 +82,10 @@ export function importFuelLog(
   return database.write(async (sql) => {
     for (const plan of plans) {
       const vehicleId = await ensureVehicle(sql, plan, adapters);
-      if (plan.odometerAfterM > plan.odometerBeforeM) {
-        await setOdometer(sql, vehicleId, plan.odometerAfterM);
+      const lastFillUp = plan.newFillUps.at(-1);
+      if (lastFillUp && plan.odometerAfterM > plan.odometerBeforeM) {
+        const readAtMs = parseCalendarDate(lastFillUp.date).getTime();
+        await setOdometer(sql, vehicleId, plan.odometerAfterM, readAtMs);
       }
       for (const { id } of plan.entriesToMark) {
         await updateFuelEntry(sql, id, { hasMissedPreviousEntry: true });

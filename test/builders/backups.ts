@@ -5,7 +5,7 @@ export function buildBackup(overrides: Record<string, unknown> = {}) {
   return {
     version: 1,
     exportedAt: '2027-01-10T18:30:00.000Z',
-    vehicles: [{ ...buildVehicle(), tankCapacityL: undefined }],
+    vehicles: [{ ...buildVehicle(), odometerReadAt: undefined, tankCapacityL: undefined }],
     rides: [buildRide({ routeId: 'route-1' })],
     trackPoints: [0, 1, 2].map((seq) => buildBackupPoint({ seq, lat: 47 + seq / 100 })),
     fuelEntries: [buildBackupFuelEntry()],

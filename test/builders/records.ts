@@ -7,6 +7,7 @@ export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
     type: 'motorcycle',
     motorised: true,
     startOdometerM: 12_000_000,
+    odometerReadAt: null,
     tankCapacityL: null,
     archived: false,
     createdAt: '2026-01-01T09:00:00.000Z',

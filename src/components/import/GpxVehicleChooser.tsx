@@ -11,9 +11,7 @@ import type { GpxSelection } from '@/services/gpx/types';
 import { OdometerChange } from './OdometerChange';
 
 const EARLIER_RIDES_NOTE =
-  'Rides from before you added this vehicle are already in its starting odometer, so they do not count twice.';
-const ADDED_RIDES_NOTE =
-  'If the odometer includes these rides already, correct it afterwards with Update odometer.';
+  'Rides from before you last set this odometer are in it already, so they do not count twice.';
 
 interface GpxVehicleChooserProps {
   vehicles: readonly VehicleWithTotals[];
@@ -52,7 +50,7 @@ export function GpxVehicleChooser({
       <OdometerChange
         beforeM={vehicle.totalOdometerM}
         afterM={totalOdometerM}
-        note={startOdometerM < vehicle.startOdometerM ? EARLIER_RIDES_NOTE : ADDED_RIDES_NOTE}
+        note={startOdometerM < vehicle.startOdometerM ? EARLIER_RIDES_NOTE : undefined}
       />
     </>
   );

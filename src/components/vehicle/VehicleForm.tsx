@@ -42,7 +42,7 @@ export function VehicleForm({ vehicle, allVehicles, onInserted }: VehicleFormPro
     if (vehicle) return updateVehicle(sql, vehicle.id, details);
     const id = createId();
     const createdAt = new Date(getNowMs()).toISOString();
-    await insertVehicle(sql, { ...details, id, archived: false, createdAt });
+    await insertVehicle(sql, { ...details, id, odometerReadAt: null, archived: false, createdAt });
     onInserted?.(id);
   });
 

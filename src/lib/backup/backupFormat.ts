@@ -55,6 +55,7 @@ export const RECORD_SCHEMAS = {
     type: z.enum(VEHICLE_TYPES),
     motorised: z.boolean(),
     startOdometerM: quantity.max(MAX_ODOMETER_M),
+    odometerReadAt: dateOrTimeSchema.nullable().default(null),
     tankCapacityL: optionalQuantity,
     archived: z.boolean(),
     createdAt: dateOrTimeSchema,

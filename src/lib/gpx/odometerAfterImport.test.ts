@@ -25,6 +25,12 @@ describe('getOdometerAfterImport', () => {
     });
   });
 
+  it('keeps the total for a ride from before the odometer was last updated', () => {
+    const vehicle = { ...VEHICLE, odometerReadAt: '2026-03-01T09:00:00Z' };
+    const rides = [{ endedAt: '2026-02-01T09:00:00Z', distanceM: 4000 }];
+    expect(getOdometerAfterImport(vehicle, rides).totalOdometerM).toBe(10_500);
+  });
+
   it('keeps the starting odometer at or above 0', () => {
     const rides = [{ endedAt: '2025-06-01T09:00:00Z', distanceM: 12_000 }];
     expect(getOdometerAfterImport(VEHICLE, rides)).toEqual({

@@ -6,20 +6,19 @@ interface OdometerAfterImport {
 }
 
 /**
- * The starting odometer already includes the rides from before the vehicle was added, so their
- * distance moves from it to the app distance, as far as it stays at or above 0.
+ * The starting odometer already includes the rides from before the dashboard was last read, so
+ * their distance moves from it to the app distance, as far as it stays at or above 0.
  */
 export function getOdometerAfterImport(
   vehicle: VehicleWithTotals,
   rides: readonly Pick<Ride, 'endedAt' | 'distanceM'>[],
 ): OdometerAfterImport {
-  const createdAtMs = Date.parse(vehicle.createdAt);
+  const readAtMs = Date.parse(vehicle.odometerReadAt ?? vehicle.createdAt);
   let startOdometerM = vehicle.startOdometerM;
   let appDistanceM = vehicle.appDistanceM;
   for (const { endedAt, distanceM } of rides) {
     appDistanceM += distanceM;
-    if (Date.parse(endedAt) <= createdAtMs)
-      startOdometerM = Math.max(0, startOdometerM - distanceM);
+    if (Date.parse(endedAt) <= readAtMs) startOdometerM = Math.max(0, startOdometerM - distanceM);
   }
   return { startOdometerM, totalOdometerM: startOdometerM + appDistanceM };
 }

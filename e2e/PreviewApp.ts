@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { DevControls } from '../dev/devControls';
 import type { SampleDataKind } from '../dev/sampleData/insertSampleData';
 import type { Simulation } from '../dev/simulation/simulatedGps';
+import { type ColorSchemeName, colorSchemes } from '../src/constants/theme';
 import { auditScreen } from './auditScreen';
 
 declare const devControls: DevControls;
@@ -105,6 +106,16 @@ export class PreviewApp {
     );
   }
 
+  /** react-native-web misses a change of theme during a resize, so this waits for the new one. */
+  private async setColorScheme(colorScheme: ColorSchemeName) {
+    const [red, green, blue] = Buffer.from(colorSchemes[colorScheme].background.slice(1), 'hex');
+    await this.page.emulateMedia({ colorScheme });
+    await expect(this.page.locator('body')).toHaveCSS(
+      'background-color',
+      `rgb(${red}, ${green}, ${blue})`,
+    );
+  }
+
   /**
    * Saves the current state in both themes and phone sizes, and audits each rendering. `isWide`
    * adds two landscape sizes and a tablet.
@@ -112,11 +123,11 @@ export class PreviewApp {
   async capture(name: string, { isWide = false } = {}) {
     const session = await this.page.context().newCDPSession(this.page);
     await this.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-    for (const { insets, ...size } of [...PORTRAIT_DEVICES, ...(isWide ? WIDE_DEVICES : [])]) {
-      await this.page.setViewportSize(size);
-      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await this.page.emulateMedia({ colorScheme });
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await this.setColorScheme(colorScheme);
+      for (const { insets, ...size } of [...PORTRAIT_DEVICES, ...(isWide ? WIDE_DEVICES : [])]) {
+        await this.page.setViewportSize(size);
+        await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
         await this.page.waitForTimeout(LAYOUT_TIMEOUT_MS);
         const path = `screenshots/${name}.${size.width}.${colorScheme}.png`;
         await this.page.screenshot({ path });

@@ -36,6 +36,8 @@ export function HoldButton({ label, icon, onHold, style }: HoldButtonProps): Rea
   }, [isHintVisible]);
 
   function startHold(): void {
+    // Pressable omits `onPressOut` between two presses that follow each other within 130 ms.
+    endHold();
     holdTimerRef.current = setTimeout(onHold, HOLD_DURATION_MS);
     Animated.timing(progress, {
       toValue: 1,

@@ -2,6 +2,7 @@ import { Barlow_400Regular } from '@expo-google-fonts/barlow/400Regular';
 import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
 import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
 import { BarlowSemiCondensed_600SemiBold } from '@expo-google-fonts/barlow-semi-condensed/600SemiBold';
+import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { fontFamilies } from '@/constants/theme';
@@ -13,6 +14,8 @@ const FONTS = {
   [fontFamilies.semiBold]: Barlow_600SemiBold,
   [fontFamilies.bold]: Barlow_700Bold,
   [fontFamilies.figure]: BarlowSemiCondensed_600SemiBold,
+  // An icon would load this itself, but is blank and has no width until then.
+  MaterialDesignIcons: iconFont,
 };
 
 /** Loads what the first screen needs. It fails only if the database cannot be used. */

@@ -21,8 +21,8 @@ export interface NumberFormatter {
   /** Empty when the phone's region has no currency. */
   currencySymbol: string;
   formatNumber(value: number, fractionDigits?: number): string;
-  /** Formats a form field's text: no grouping, no trailing zeros, Latin digits. */
-  formatInput(value: number, maxFractionDigits: number): string;
+  /** Formats a form field's text: no grouping, Latin digits, and by default no trailing zeros. */
+  formatInput(value: number, maxFractionDigits: number, padsFraction?: boolean): string;
   /** One decimal below 1,000 units, none from there. */
   formatDistance(distanceM: number): Measurement;
   /** Rounded to the nearest unit. */
@@ -75,8 +75,11 @@ export function createNumberFormatter(locale: Locale, settings: UnitSettings): N
     units,
     currencySymbol: costFormat.format(0).replace(/[\p{Nd}\s.,]/gu, ''),
     formatNumber,
-    formatInput: (value, maxFractionDigits) =>
-      String(Number(value.toFixed(maxFractionDigits))).replace('.', decimalSeparator),
+    formatInput: (value, maxFractionDigits, padsFraction = false) => {
+      const paddedText = value.toFixed(maxFractionDigits);
+      const keepsZeros = padsFraction && !Number.isInteger(value);
+      return (keepsZeros ? paddedText : String(Number(paddedText))).replace('.', decimalSeparator);
+    },
     formatDistance: (distanceM) => {
       const hasDecimal = convertToUnit(distanceM, units.distance) < WHOLE_DISTANCE_THRESHOLD;
       return formatInUnit(distanceM, units.distance, hasDecimal ? 1 : 0);

@@ -60,6 +60,13 @@ describe('cost field', () => {
     expect(createCostField(formatter, null).schema.parse('4.250')).toBe(expectedCost);
   });
 
+  test.each([
+    [14.5, '14.50'],
+    [20, '20'],
+  ])('shows a stored %s as "%s"', (storedCost, expectedText) => {
+    expect(createCostField(metricFormatter, storedCost).initialText).toBe(expectedText);
+  });
+
   test('rejects a negative cost', () => {
     expect(getErrorMessages(schema, '-5')).toEqual(['Enter a cost from 0 to 1,000,000,000.']);
   });

@@ -12,6 +12,8 @@ interface NumberRules {
   /** The unit of the text. Omitted for a number that is stored as typed. */
   unit?: Unit;
   maxFractionDigits: number;
+  /** Shows a stored fraction with all its digits: "14.50". */
+  padsFraction?: boolean;
   loneSeparatorRole: LoneSeparatorRole;
   /** Receives the value in the stored unit. */
   isInRange(value: number): boolean;
@@ -25,12 +27,19 @@ const UNITLESS: Unit = { symbol: '', size: 1 };
 export function createOptionalNumberField(
   formatter: NumberFormatter,
   storedValue: number | null,
-  { unit = UNITLESS, maxFractionDigits, loneSeparatorRole, isInRange, errorMessage }: NumberRules,
+  {
+    unit = UNITLESS,
+    maxFractionDigits,
+    padsFraction,
+    loneSeparatorRole,
+    isInRange,
+    errorMessage,
+  }: NumberRules,
 ): FormField<number | null> {
   const initialText =
     storedValue === null
       ? ''
-      : formatter.formatInput(convertToUnit(storedValue, unit), maxFractionDigits);
+      : formatter.formatInput(convertToUnit(storedValue, unit), maxFractionDigits, padsFraction);
 
   const schema = z.string().transform((text, context) => {
     if (text.trim() === '') return null;
@@ -95,6 +104,7 @@ export function createCostField(
   const hasThreeDecimals = /\p{Nd}{3}/u.test(formatter.formatCost(0));
   return createOptionalNumberField(formatter, storedCost, {
     maxFractionDigits: hasThreeDecimals ? 3 : 2,
+    padsFraction: true,
     loneSeparatorRole: hasThreeDecimals ? 'decimal' : 'thousands',
     isInRange: (cost) => cost <= MAX_COST,
     errorMessage: `Enter a cost from 0 to ${formatter.formatNumber(MAX_COST)}.`,

@@ -1,9 +1,11 @@
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { OverlayHost } from '@/components/common/Overlay';
-import { MAX_CONTENT_WIDTH, radii, spacing, touchTargets } from '@/constants/theme';
+import { MAX_CONTENT_WIDTH, radii, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { SnackbarContext } from '@/hooks/useShowSnackbar';
 
 const SNACKBAR_DURATION_MS = 4000;
@@ -14,6 +16,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
     (message: string) => setSnackbar(({ key }) => ({ message, key: key + 1, isVisible: true })),
     [],
   );
+  const insets = useSafeAreaInsets();
+  useAnnouncement(snackbar.isVisible ? snackbar.message : undefined);
 
   return (
     <SnackbarContext value={showSnackbar}>
@@ -24,7 +28,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
         visible={snackbar.isVisible}
         duration={SNACKBAR_DURATION_MS}
         onDismiss={() => setSnackbar((current) => ({ ...current, isVisible: false }))}
-        wrapperStyle={styles.wrapper}
+        accessibilityLiveRegion="none"
+        wrapperStyle={[styles.wrapper, { top: insets.top }]}
         style={styles.snackbar}
       >
         <AppText variant="bodyStrong" color="surface">
@@ -36,9 +41,9 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  // Clear of the tab bar and of a screen's main action, and never in the way of a touch.
+  // At the top, where it covers no riding control and the keyboard cannot cover it.
   wrapper: {
-    bottom: touchTargets.riding + spacing.md,
+    bottom: 'auto',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
     pointerEvents: 'none',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { type Colors, iconSizes, radii, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -15,6 +16,7 @@ interface FieldProps {
 
 /** The label above a form control, and the hint or error under it. */
 export function Field({ label, hint, errorMessage, children }: FieldProps): ReactElement {
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
   return (
     <View style={styles.field}>
       <AppText variant="label">{label}</AppText>

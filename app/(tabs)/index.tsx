@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/common/Screen';
+import { TextScaleLimit, textScaleLimits } from '@/components/common/textScale';
 import { LandscapeRideLayout, PortraitRideLayout } from '@/components/ride/RideLayouts';
 import { useIsLandscape } from '@/hooks/useAppSize';
 import { useRideReadiness } from '@/hooks/useRideReadiness';
@@ -9,7 +10,13 @@ export default function RideScreen(): ReactElement {
   const isLandscape = useIsLandscape();
   return (
     <Screen isTab isFullWidth={isLandscape}>
-      {isLandscape ? <LandscapeRideLayout {...readiness} /> : <PortraitRideLayout {...readiness} />}
+      <TextScaleLimit value={textScaleLimits.riding}>
+        {isLandscape ? (
+          <LandscapeRideLayout {...readiness} />
+        ) : (
+          <PortraitRideLayout {...readiness} />
+        )}
+      </TextScaleLimit>
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export default function NewVehicleScreen(): ReactElement {
 
   return (
     <Screen>
-      <BackHeader title="New vehicle" />
+      <BackHeader title="Add vehicle" />
       <QueryContent query={useVehicles()} skeletonHeights={[78, 126, 78, 78]}>
         {(vehicles) => (
           <VehicleForm vehicle={null} allVehicles={vehicles} onInserted={selectIfRequested} />

@@ -6,7 +6,7 @@ test('an imported and renamed route survives a restart', async ({ app }) => {
   await app.open('/route');
   await app.pickFiles('Import GPX route', { 'corner.gpx': buildRouteGpx('Corner') });
   await app.press('Options for Corner');
-  await app.press('Rename');
+  await app.press('Rename route');
   await app.fill('Name', 'To the café');
   await app.press('Save');
   await expect(app.getText('To the café')).toBeVisible();

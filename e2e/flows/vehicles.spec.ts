@@ -28,7 +28,7 @@ test('a reminder falls due after a ride, and Mark done restarts it', async ({ ap
   await app.press(/Chain lube due in 118 km$/);
   await app.openTab('Service');
   await expect(app.getText('Due soon')).toBeVisible();
-  await app.press('Mark done');
+  await app.press(/^Mark done/);
   await app.press('Save');
   await expect(app.getText('Due in 600 km')).toBeVisible();
 });

@@ -40,7 +40,7 @@ test('Route picker', async ({ app }) => {
   await app.press('Options for Day 1: over the pass');
   await app.capture('routes-menu');
 
-  await app.press('Rename');
+  await app.press('Rename route');
   await app.fill('Name', '');
   await app.press('Save');
   await app.capture('routes-rename');
@@ -50,7 +50,7 @@ test('Route picker', async ({ app }) => {
   await app.capture('routes-list', { isWide: true });
 
   await app.press(`Options for ${LONG_NAME}`);
-  await app.press('Delete');
+  await app.press('Delete route');
   await app.capture('routes-delete');
 });
 

@@ -83,7 +83,10 @@ test('new reminder', async ({ app }) => {
 test('service records', async ({ app }) => {
   await app.open('/vehicle/vehicle-0?tab=service', 'realistic');
   await app.capture('service', { isWide: true });
-  await app.getButton('Mark done').first().click();
+  await app
+    .getButton(/^Mark done/)
+    .first()
+    .click();
   await app.capture('record-form-new');
   await app.fill('Odometer', '20000');
   await app.press('Save');

@@ -76,7 +76,7 @@ describe('reminders', () => {
 describe('records', () => {
   test('Mark done logs a record and restarts the interval', async () => {
     await renderWithTasks({ tasks: [overdueTask] });
-    await press('Mark done');
+    await press(/^Mark done: /);
     await fill('Cost', '12,50');
     await fill('Note', 'Dry wax');
     await press('Save');
@@ -86,20 +86,20 @@ describe('records', () => {
 
   test('Mark done starts at an odometer that changed since it was last open', async () => {
     await renderWithTasks({ tasks: [overdueTask] });
-    await press('Mark done');
+    await press(/^Mark done: /);
     await press('Back');
     await openTab('Stats');
     await press('Update odometer');
     await fill('Dashboard reading', '12500');
     await press('Save');
     await openTab('Service');
-    await press('Mark done');
+    await press(/^Mark done: /);
     expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('12500');
   });
 
   test('a reading above the odometer can update the odometer', async () => {
     await renderWithTasks({ tasks: [overdueTask] });
-    await press('Mark done');
+    await press(/^Mark done: /);
     await fill('Odometer', '12300');
     await press('Save');
     await press('Update odometer to 12,300 km');
@@ -115,7 +115,7 @@ describe('records', () => {
     await openTab('Vehicles');
     await press(/Chain lube overdue by 55 km$/);
     await openTab('Service');
-    await press('Mark done');
+    await press(/^Mark done: /);
     await press('Save');
     expect(screen.getByText('Due in 600 km')).toBeOnTheScreen();
   });

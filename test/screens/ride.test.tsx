@@ -99,7 +99,7 @@ describe('during a ride', () => {
   test('the screen searches for GPS until the first fix', async () => {
     await renderApp({ vehicles });
     await press('Start');
-    expect(screen.getByText('Searching for GPS')).toBeOnTheScreen();
+    expect(screen.getByText('Finding GPS')).toBeOnTheScreen();
   });
 
   test('the accuracy is shown', async () => {
@@ -141,6 +141,17 @@ describe('during a ride', () => {
     await hold('Hold to stop', 300);
     await advanceTime(1000);
     expect(screen.getByText('Hold for 1 second')).toBeOnTheScreen();
+    expect(screen.getByText('Recording')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Stop keeps recording', async () => {
+    await startRide();
+    const button = screen.getByRole('button', { name: 'Hold to stop' });
+    // Pressable reports one release for both taps.
+    fireEvent(button, 'pressIn');
+    fireEvent(button, 'pressIn');
+    fireEvent(button, 'pressOut');
+    await advanceTime(1500);
     expect(screen.getByText('Recording')).toBeOnTheScreen();
   });
 

@@ -137,7 +137,7 @@ describe('a row of the Route picker', () => {
 
   it('shows its new name after Rename', async () => {
     await renderWithRoute();
-    await chooseMenuItem('Rename');
+    await chooseMenuItem('Rename route');
     await fill('Name', " Sunday's loop ");
     await press('Save');
     expect(screen.getByRole('button', { name: "Sunday's loop, 3.0 km, 0 turns" })).toBeVisible();
@@ -145,7 +145,7 @@ describe('a row of the Route picker', () => {
 
   it('rejects a blank name', async () => {
     await renderWithRoute();
-    await chooseMenuItem('Rename');
+    await chooseMenuItem('Rename route');
     await fill('Name', '  ');
     await press('Save');
     expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
@@ -153,7 +153,7 @@ describe('a row of the Route picker', () => {
 
   it('asks before a typed name is discarded', async () => {
     await renderWithRoute();
-    await chooseMenuItem('Rename');
+    await chooseMenuItem('Rename route');
     await fill('Name', 'Other');
     await press('Close');
     expect(screen.getByText('Discard the new name?')).toBeOnTheScreen();
@@ -161,15 +161,15 @@ describe('a row of the Route picker', () => {
 
   it('stays when Delete is cancelled', async () => {
     await renderWithRoute();
-    await chooseMenuItem('Delete');
+    await chooseMenuItem('Delete route');
     await press('Cancel');
     expect(screen.getByRole('button', { name: ROUTE_ROW })).toBeVisible();
   });
 
   it('leaves its rides without a route after Delete', async () => {
     const { services } = await renderWithRoute();
-    await chooseMenuItem('Delete');
-    await press('Delete route');
+    await chooseMenuItem('Delete route');
+    await press('Delete');
     expect(screen.getByText('No routes yet')).toBeVisible();
     expect(await services.database.read((sql) => getRide(sql, 'ride-1'))).toMatchObject({
       routeId: null,
@@ -179,8 +179,8 @@ describe('a row of the Route picker', () => {
   it('leaves the running ride recording after Delete', async () => {
     const { services } = await renderWithRoute();
     await act(() => services.rideRecorder.start('vehicle-1', ROUTE.id));
-    await chooseMenuItem('Delete');
-    await press('Delete route');
+    await chooseMenuItem('Delete route');
+    await press('Delete');
     expect(services.rideRecorder.store.getState()).toMatchObject({
       rideState: 'recording',
       currentRide: { routeId: null },

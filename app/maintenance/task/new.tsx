@@ -13,7 +13,7 @@ export default function NewTaskScreen(): ReactElement {
   const { vehicleId } = useLocalSearchParams<{ vehicleId: string }>();
   return (
     <Screen>
-      <BackHeader title="New reminder" />
+      <BackHeader title="Add reminder" />
       <QueryContent
         query={useVehicle(vehicleId)}
         skeletonHeights={TASK_FORM_SKELETON_HEIGHTS}

@@ -84,6 +84,7 @@ export function CountTable({ columns }: CountTableProps): ReactElement {
               <AppText
                 key={title}
                 variant="smallFigure"
+                maxFontSizeMultiplier={1}
                 color={index === 0 && counts[collection] > 0 ? 'onSurface' : 'onSurfaceVariant'}
                 style={cellStyles[index]}
               >

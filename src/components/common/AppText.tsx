@@ -2,20 +2,10 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { type ColorRole, type TextVariant, typography } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
-
-/** Layouts are checked up to twice the default text size. */
-export const MAX_TEXT_SCALE = 2;
+import { attachUnits } from '@/lib/format/attachUnits';
+import { useMaxTextScale } from './textScale';
 
 const MUTED_VARIANTS: TextVariant[] = ['secondary', 'caption', 'label', 'largeLabel'];
-
-/** Titles are large already: beyond this, a long word no longer fits a line. */
-const MAX_TITLE_SCALE = 1.4;
-
-function getMaxScale(variant: TextVariant): number {
-  // Figures would not fit side by side if they grew.
-  if (variant.endsWith('Figure')) return 1;
-  return variant === 'screenTitle' || variant === 'heading' ? MAX_TITLE_SCALE : MAX_TEXT_SCALE;
-}
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,14 +13,23 @@ interface AppTextProps extends TextProps {
   color?: ColorRole;
 }
 
-export function AppText({ variant = 'body', color, style, ...props }: AppTextProps): ReactElement {
+export function AppText({
+  variant = 'body',
+  color,
+  maxFontSizeMultiplier,
+  style,
+  children,
+  ...props
+}: AppTextProps): ReactElement {
   const colors = useColors();
   const colorRole = color ?? (MUTED_VARIANTS.includes(variant) ? 'onSurfaceVariant' : 'onSurface');
   return (
     <Text
-      maxFontSizeMultiplier={getMaxScale(variant)}
+      maxFontSizeMultiplier={useMaxTextScale(variant, maxFontSizeMultiplier)}
       style={[typography[variant], { color: colors[colorRole] }, style]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? attachUnits(children) : children}
+    </Text>
   );
 }

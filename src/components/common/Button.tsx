@@ -13,6 +13,8 @@ export const MAX_LARGE_BUTTON_TEXT_SCALE = 1.3;
 
 export interface ButtonProps {
   label: string;
+  /** What a screen reader announces, where several buttons share a `label`. */
+  accessibilityLabel?: string;
   onPress(): void;
   icon?: IconName;
   variant?: ButtonVariant;
@@ -25,6 +27,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   icon,
   variant = 'primary',
@@ -41,7 +44,7 @@ export function Button({
 
   return (
     <Touchable
-      label={label}
+      label={accessibilityLabel}
       onPress={onPress}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}

@@ -27,6 +27,7 @@ export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactElem
       style={[
         getButtonStyle(isSelected ? 'primary' : 'outlined', colors),
         styles.chip,
+        icon && styles.withIcon,
         { borderColor: isSelected ? colors.primary : colors.outlineVariant },
       ]}
     >
@@ -48,9 +49,10 @@ const styles = StyleSheet.create({
     minHeight: touchTargets.regular,
     maxWidth: 280,
     paddingHorizontal: spacing.lg,
-    gap: spacing.sm,
+    gap: 6,
     borderWidth: 1,
   },
+  withIcon: { paddingLeft: spacing.md },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -2,13 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { radii, spacing } from '@/constants/theme';
-import { useAppSize } from '@/hooks/useAppSize';
+import { useAppSize, useIsRotatedPhone } from '@/hooks/useAppSize';
 import { useColors } from '@/hooks/useColors';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 
-const MAX_DIALOG_WIDTH = 350;
+/** On a rotated phone, a wider dialog needs fewer lines. */
+const MAX_DIALOG_WIDTHS = { upright: 350, rotated: 480 };
 /** Leaves room for the status bar and the home bar. */
 const MAX_DIALOG_HEIGHT_FRACTION = 0.86;
 
@@ -32,7 +33,8 @@ export function AppDialog({
   const colors = useColors();
   // Sized in points: on iOS Paper nests two views, which makes percentages relative to each other.
   const appSize = useAppSize();
-  const width = Math.min(MAX_DIALOG_WIDTH, appSize.width - spacing.xxl);
+  const maxWidth = MAX_DIALOG_WIDTHS[useIsRotatedPhone() ? 'rotated' : 'upright'];
+  const width = Math.min(maxWidth, appSize.width - spacing.xxl);
   const maxHeight = appSize.height * MAX_DIALOG_HEIGHT_FRACTION;
   if (!isVisible) return null;
   return (

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   },
   text: { textAlign: 'center', maxWidth: 340 },
   title: { marginTop: spacing.md },
-  actions: { marginTop: spacing.md, gap: spacing.sm },
+  actions: { minWidth: 180, marginTop: spacing.md, gap: spacing.sm },
 });

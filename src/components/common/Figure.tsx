@@ -4,9 +4,10 @@ import { type ColorRole, spacing } from '@/constants/theme';
 import { joinMeasurement, type Measurement } from '@/lib/format/numberFormatter';
 import { AppText } from './AppText';
 import { Fill, Row } from './Row';
+import { useMaxTextScale } from './textScale';
 
-/** Labels and units sit in narrow columns, beside figures that do not scale. */
-const MAX_CAPTION_SCALE = 1.4;
+/** Labels sit in narrow columns, three to a card at most. */
+const MAX_LABEL_SCALE = 1.3;
 
 interface FigureValueProps {
   /** A string is a value without a unit. */
@@ -22,6 +23,7 @@ function toMeasurement(value: Measurement | string): Measurement {
 /** Digits followed by a small, muted unit. */
 export function FigureValue({ value, size = 'small', color }: FigureValueProps): ReactElement {
   const measurement = toMeasurement(value);
+  const maxScale = useMaxTextScale(`${size}Figure`);
   return (
     <AppText variant={`${size}Figure`} color={color} testID={`${size}Figure`}>
       {measurement.value}
@@ -29,7 +31,7 @@ export function FigureValue({ value, size = 'small', color }: FigureValueProps):
         <AppText
           variant={size === 'small' || size === 'medium' ? 'secondaryStrong' : 'bodyStrong'}
           color={color ?? 'onSurfaceVariant'}
-          maxFontSizeMultiplier={1}
+          maxFontSizeMultiplier={maxScale}
           style={styles.unit}
         >
           {` ${measurement.unit}`}
@@ -52,7 +54,7 @@ export function Figure({ label, style, ...valueProps }: FigureProps): ReactEleme
       aria-label={`${label}: ${joinMeasurement(toMeasurement(valueProps.value))}`}
       style={[styles.figure, style]}
     >
-      <AppText variant="label" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
+      <AppText variant="label" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {label}
       </AppText>
       <FigureValue {...valueProps} />

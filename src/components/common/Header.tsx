@@ -5,6 +5,7 @@ import { goBack } from '@/hooks/goBack';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { textScaleLimits } from './textScale';
 
 interface HeaderProps {
   title: string;
@@ -29,7 +30,13 @@ export function BackHeader({ title, children }: HeaderProps): ReactElement {
   return (
     <Row style={styles.header}>
       <IconButton icon="chevron-left" label="Back" onPress={goBack} />
-      <AppText variant="heading" role="heading" numberOfLines={1} style={styles.title}>
+      <AppText
+        variant="heading"
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={textScaleLimits.narrowColumn}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {children}

@@ -22,9 +22,12 @@ export function Screen({
   isFullWidth = false,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, whose inset would otherwise stay as a gap above it.
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, { backgroundColor: useColors().background }]}
     >
       <View
@@ -34,7 +37,7 @@ export function Screen({
             paddingTop: insets.top,
             paddingLeft: insets.left,
             paddingRight: insets.right,
-            paddingBottom: isTab ? 0 : insets.bottom,
+            paddingBottom: bottomInset,
           },
         ]}
       >

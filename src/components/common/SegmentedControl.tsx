@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 /** Segments share one line, so their text cannot grow as far as body text. */
-const MAX_SEGMENT_TEXT_SCALE = 1.3;
+const MAX_SEGMENT_TEXT_SCALE = 1.2;
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
@@ -61,7 +61,10 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: spacing.xs, borderRadius: radii.pill },
   segment: {
-    flex: 1,
+    // Sized by its label, so that a long one keeps its padding beside short ones.
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.xs,
     minHeight: touchTargets.regular,
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -48,7 +48,14 @@ function SheetPanel({ title, onDismiss, children }: Omit<SheetProps, 'isVisible'
       behavior="padding"
       accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
-      style={[styles.container, { paddingTop: insets.top + spacing.sm }]}
+      style={[
+        styles.container,
+        {
+          paddingTop: insets.top + spacing.sm,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
     >
       <Animated.View
         aria-hidden

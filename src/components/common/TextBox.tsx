@@ -2,8 +2,9 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { spacing, typography } from '@/constants/theme';
 import { useColors, useColorSchemeName } from '@/hooks/useColors';
-import { AppText, MAX_TEXT_SCALE } from './AppText';
+import { AppText } from './AppText';
 import { getInputBoxStyle } from './Field';
+import { useMaxTextScale } from './textScale';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -23,7 +24,7 @@ export function TextBox({ label, suffix, hasError, onBlur, ...props }: TextBoxPr
         aria-label={label}
         accessibilityHint={suffix}
         keyboardAppearance={useColorSchemeName()}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={useMaxTextScale('input')}
         placeholderTextColor={colors.onSurfaceVariant}
         selectionColor={colors.outline}
         cursorColor={colors.primary}

@@ -6,6 +6,7 @@ import { Badge } from '@/components/common/Badge';
 import { Divider } from '@/components/common/Card';
 import { FigureValue } from '@/components/common/Figure';
 import { Fill, Row } from '@/components/common/Row';
+import { TextScaleLimit, textScaleLimits } from '@/components/common/textScale';
 import { Touchable } from '@/components/common/Touchable';
 import { radii, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
@@ -61,12 +62,14 @@ export function FuelEntryRow({
         onPress={() => router.push(`/fuel/${encodeURIComponent(entry.id)}`)}
         style={styles.control}
       >
-        <Row style={styles.headline}>
-          <Fill>
-            <AppText variant="rowTitle">{dateText}</AppText>
-          </Fill>
-          {consumption ? <FigureValue value={consumption} /> : <Badge label={outcomeText} />}
-        </Row>
+        <TextScaleLimit value={textScaleLimits.narrowColumn}>
+          <Row style={styles.headline}>
+            <Fill>
+              <AppText variant="rowTitle">{dateText}</AppText>
+            </Fill>
+            {consumption ? <FigureValue value={consumption} /> : <Badge label={outcomeText} />}
+          </Row>
+        </TextScaleLimit>
         <AppText variant="secondary">{details.join(' · ')}</AppText>
         {entry.note && (
           <AppText variant="secondary" numberOfLines={1}>

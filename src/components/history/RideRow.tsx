@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { TouchableCard } from '@/components/common/Card';
 import { FigureValue } from '@/components/common/Figure';
 import { Fill, Row } from '@/components/common/Row';
+import { TextScaleLimit, textScaleLimits } from '@/components/common/textScale';
 import { Thumbnail } from '@/components/map/Thumbnail';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -36,24 +37,26 @@ export const RideRow = memo(function RideRow({ ride, vehicleName }: RideRowProps
       style={styles.card}
     >
       <Thumbnail thumbnail={ride.thumbnail} />
-      <Fill>
-        <Row style={styles.titleRow}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
-            {title}
+      <TextScaleLimit value={textScaleLimits.narrowColumn}>
+        <Fill>
+          <Row style={styles.titleRow}>
+            <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
+              {title}
+            </AppText>
+            <FigureValue value={distance} />
+          </Row>
+          <AppText variant="secondary" numberOfLines={1}>
+            {dateLine}
           </AppText>
-          <FigureValue value={distance} />
-        </Row>
-        <AppText variant="secondary" numberOfLines={1}>
-          {dateLine}
-        </AppText>
-        <AppText variant="secondary">{figureLine}</AppText>
-      </Fill>
+          <AppText variant="secondary">{figureLine}</AppText>
+        </Fill>
+      </TextScaleLimit>
     </TouchableCard>
   );
 });
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  titleRow: { gap: spacing.sm },
+  titleRow: { alignItems: 'baseline', gap: spacing.sm },
   title: { flex: 1 },
 });

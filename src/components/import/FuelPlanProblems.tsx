@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
+import { iconSizes, spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatCount, joinMeasurement } from '@/lib/format/numberFormatter';
 import type { ImportPlan } from '@/lib/fuelCsv/importPlan';
@@ -52,7 +54,7 @@ function ProblemLines({ lines }: { lines: readonly string[] }): ReactElement {
   return (
     <>
       {lines.slice(0, shownCount).map((line, index) => (
-        <AppText key={index} variant="secondaryStrong">
+        <AppText key={index} variant="secondaryStrong" style={styles.line}>
           {line}
         </AppText>
       ))}
@@ -66,3 +68,6 @@ function ProblemLines({ lines }: { lines: readonly string[] }): ReactElement {
     </>
   );
 }
+
+// Aligned with the notice's text, after its icon.
+const styles = StyleSheet.create({ line: { marginLeft: iconSizes.regular + spacing.md } });

@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Fill, Row } from '@/components/common/Row';
+import { TextScaleLimit, textScaleLimits } from '@/components/common/textScale';
 import { Touchable } from '@/components/common/Touchable';
 import { Thumbnail } from '@/components/map/Thumbnail';
 import { SPARSE_ROUTE_WARNING, SparseRouteWarning } from '@/components/route/SparseRouteWarning';
@@ -49,16 +50,18 @@ export function GpxTrackRow({ choice, onToggle }: GpxTrackRowProps): ReactElemen
       <Card style={styles.card}>
         <Row>
           <Thumbnail thumbnail={track.thumbnail} />
-          <Fill>
-            <AppText variant="rowTitle" numberOfLines={2}>
-              {track.name}
-            </AppText>
-            {lines.map((line) => (
-              <AppText key={line} variant="secondary">
-                {line}
+          <TextScaleLimit value={textScaleLimits.narrowColumn}>
+            <Fill>
+              <AppText variant="rowTitle" numberOfLines={2}>
+                {track.name}
               </AppText>
-            ))}
-          </Fill>
+              {lines.map((line) => (
+                <AppText key={line} variant="secondary">
+                  {line}
+                </AppText>
+              ))}
+            </Fill>
+          </TextScaleLimit>
           {!isDuplicate && (
             <Icon
               name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}

@@ -29,7 +29,7 @@ export function MaintenanceTab({ vehicle }: { vehicle: VehicleWithTotals }): Rea
             <EmptyState
               icon="wrench-outline"
               title="No reminders yet"
-              message="Add a service task, and every ride you record counts towards it."
+              message="Add a service reminder, and every ride you record counts towards it."
             />
           )
         }

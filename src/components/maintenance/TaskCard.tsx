@@ -48,6 +48,7 @@ export function TaskCard({ task, intervals }: TaskProgress): ReactElement {
         <Fill>
           <Button
             label="Mark done"
+            accessibilityLabel={`Mark done: ${task.name}`}
             icon="check"
             variant="tonal"
             onPress={() =>

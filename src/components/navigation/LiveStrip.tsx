@@ -15,7 +15,6 @@ import {
   type NumberFormatter,
 } from '@/lib/format/numberFormatter';
 import { convertToUnit } from '@/lib/format/units';
-import { MAX_OVERLAY_TEXT_SCALE } from './textScale';
 
 /** The smallest distance, in display units, that rounds to 100.0 at one decimal. */
 const WHOLE_DISTANCE_THRESHOLD = 99.95;
@@ -45,7 +44,7 @@ function StripFigure({ name, measurement, caption, isPaused }: StripFigureProps)
       <FigureValue size="live" color={color} value={caption ? measurement : measurement.value} />
       <Row style={styles.caption}>
         {isPaused && <Icon name="pause" size={iconSizes.small} color={color} />}
-        <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
+        <AppText variant="label" color={color}>
           {caption ?? measurement.unit}
         </AppText>
       </Row>

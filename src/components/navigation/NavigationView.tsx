@@ -3,6 +3,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapHandle } from '@/adapters/mapTypes';
+import { TextScaleLimit, textScaleLimits } from '@/components/common/textScale';
 import { RecordingNotices } from '@/components/ride/RecordingNotices';
 import { spacing } from '@/constants/theme';
 import { useAppSize } from '@/hooks/useAppSize';
@@ -69,36 +70,38 @@ export function NavigationView({ route, direction }: NavigationViewProps): React
       {visibleArea && (
         <NavigationMap mapRef={mapRef} navigator={navigator} visibleArea={visibleArea} />
       )}
-      <View
-        style={[
-          styles.overlay,
-          {
-            flexDirection: isLandscape ? 'row' : 'column',
-            gap: isCompact ? spacing.sm : spacing.md,
-            paddingTop: Math.max(insets.top, margin),
-            paddingBottom: Math.max(insets.bottom, margin),
-            paddingLeft: Math.max(insets.left, margin),
-            paddingRight: Math.max(insets.right, margin),
-          },
-        ]}
-      >
-        <View style={isLandscape && styles.sideColumn}>
-          {banner}
-          {isLandscape && <View style={styles.chipSlot}>{chip}</View>}
-          {isLandscape && panel}
-        </View>
+      <TextScaleLimit value={textScaleLimits.riding}>
         <View
-          testID="mapArea"
-          style={styles.mapArea}
-          onLayout={(event) => setVisibleArea(event.nativeEvent.layout)}
+          style={[
+            styles.overlay,
+            {
+              flexDirection: isLandscape ? 'row' : 'column',
+              gap: isCompact ? spacing.sm : spacing.md,
+              paddingTop: Math.max(insets.top, margin),
+              paddingBottom: Math.max(insets.bottom, margin),
+              paddingLeft: Math.max(insets.left, margin),
+              paddingRight: Math.max(insets.right, margin),
+            },
+          ]}
         >
-          <RecordingNotices />
-          <MapControls navigator={navigator} onZoom={zoomBy}>
-            {!isLandscape && chip}
-          </MapControls>
+          <View style={isLandscape && styles.sideColumn}>
+            {banner}
+            {isLandscape && <View style={styles.chipSlot}>{chip}</View>}
+            {isLandscape && panel}
+          </View>
+          <View
+            testID="mapArea"
+            style={styles.mapArea}
+            onLayout={(event) => setVisibleArea(event.nativeEvent.layout)}
+          >
+            <RecordingNotices />
+            <MapControls navigator={navigator} onZoom={zoomBy}>
+              {!isLandscape && chip}
+            </MapControls>
+          </View>
+          {!isLandscape && panel}
         </View>
-        {!isLandscape && panel}
-      </View>
+      </TextScaleLimit>
     </View>
   );
 }

@@ -25,7 +25,7 @@ export function RecenterChip({ navigator }: { navigator: RouteNavigator }): Reac
       <AppText variant="largeButton" color="onPrimary" maxFontSizeMultiplier={1}>
         Recenter
       </AppText>
-      <AppText variant="mediumFigure" color="onPrimary">
+      <AppText variant="mediumFigure" maxFontSizeMultiplier={1} color="onPrimary">
         {countdownS}
       </AppText>
     </Touchable>

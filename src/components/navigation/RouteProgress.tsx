@@ -12,7 +12,6 @@ import type { Guidance } from '@/lib/navigation/guidance';
 import { formatDistanceAhead } from '@/lib/navigation/maneuverText';
 import { toLocalIsoDateTime } from '@/lib/time';
 import type { RouteNavigator } from '@/services/routeNavigator/routeNavigator';
-import { MAX_OVERLAY_TEXT_SCALE } from './textScale';
 
 /** Off route, the bar holds the last progress that was ridden, not that of the nearest point. */
 function getProgressFraction(guidance: Guidance | null, lengthM: number): number {
@@ -43,7 +42,7 @@ export function RouteRemainder({ navigator }: { navigator: RouteNavigator }): Re
         {remainingM > 0 ? `${distance} to go` : 'Route complete'}
       </AppText>
       {arrivalMs !== null && (
-        <AppText variant="secondary" maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}>
+        <AppText variant="secondary">
           {`Arrive ${formatter.formatDate(toLocalIsoDateTime(arrivalMs), 'time')}`}
         </AppText>
       )}

@@ -12,7 +12,6 @@ import { joinMeasurement } from '@/lib/format/numberFormatter';
 import { formatDistanceAhead } from '@/lib/navigation/maneuverText';
 import type { RouteNavigator } from '@/services/routeNavigator/routeNavigator';
 import { getBannerContent } from './bannerContent';
-import { MAX_OVERLAY_TEXT_SCALE } from './textScale';
 
 interface TurnBannerProps {
   navigator: RouteNavigator;
@@ -63,7 +62,6 @@ export function TurnBanner({ navigator, routeName, isCompact }: TurnBannerProps)
           variant={typeof title === 'string' ? 'bodyStrong' : 'heading'}
           color={colors.content}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
         >
           {caption}
         </AppText>

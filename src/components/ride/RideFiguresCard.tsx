@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card, Divider } from '@/components/common/Card';
 import { Figure, FigureRow } from '@/components/common/Figure';
 import { Fill, Row } from '@/components/common/Row';
+import { TextScaleLimit, textScaleLimits } from '@/components/common/textScale';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatStopwatch } from '@/lib/format/duration';
@@ -21,13 +22,15 @@ export function RideFiguresCard({ totals, captions }: RideFiguresCardProps): Rea
     <Card style={styles.card}>
       <Row style={styles.topRow}>
         <Figure label="Distance" size="large" value={formatDistance(totals.distanceM)} />
-        <Fill style={styles.captions}>
-          {captions.map((caption, index) => (
-            <AppText key={index} variant="secondary" numberOfLines={2} style={styles.caption}>
-              {caption}
-            </AppText>
-          ))}
-        </Fill>
+        <TextScaleLimit value={textScaleLimits.narrowColumn}>
+          <Fill style={styles.captions}>
+            {captions.map((caption, index) => (
+              <AppText key={index} variant="secondary" numberOfLines={2} style={styles.caption}>
+                {caption}
+              </AppText>
+            ))}
+          </Fill>
+        </TextScaleLimit>
       </Row>
       <Divider />
       <FigureRow>

@@ -9,12 +9,9 @@ import { useIsRideActive, useRecorder } from '@/hooks/useRecorder';
 import { joinMeasurement } from '@/lib/format/numberFormatter';
 import { RideStateBadge } from './RideStateBadge';
 
-/** The header is one line, so that the live figures keep their room. */
-const MAX_HEADER_TEXT_SCALE = 1.2;
-
 const SIGNAL_DISPLAY = {
   available: { icon: 'crosshairs-gps', color: 'onSurfaceVariant', label: 'GPS' },
-  searching: { icon: 'crosshairs-question', color: 'warning', label: 'Searching for GPS' },
+  searching: { icon: 'crosshairs-question', color: 'warning', label: 'Finding GPS' },
   lost: { icon: 'crosshairs-off', color: 'error', label: 'No GPS signal' },
 } as const;
 
@@ -29,11 +26,7 @@ function GpsStatus(): ReactElement {
   return (
     <Row style={styles.gpsStatus}>
       <Icon name={icon} size={iconSizes.small} color={color} />
-      <AppText
-        variant="secondaryStrong"
-        color={color}
-        maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
-      >
+      <AppText variant="secondaryStrong" color={color}>
         {label + accuracyText}
       </AppText>
     </Row>
@@ -46,12 +39,7 @@ export function RideHeader({ children }: { children?: ReactNode }): ReactElement
   return (
     <Row style={styles.header}>
       {!isRideActive && (
-        <AppText
-          variant="screenTitle"
-          color="primary"
-          role="heading"
-          maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
-        >
+        <AppText variant="screenTitle" color="primary" role="heading">
           Waywiser
         </AppText>
       )}

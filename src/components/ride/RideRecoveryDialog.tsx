@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { AppDialog } from '@/components/common/ConfirmDialog';
 import { Figure, FigureRow } from '@/components/common/Figure';
+import { Row } from '@/components/common/Row';
 import { spacing } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -32,10 +33,29 @@ export function RideRecoveryDialog(): ReactElement {
           <Figure label="Moving time" size="medium" value={formatStopwatch(movingTimeS)} />
         </FigureRow>
       </View>
-      <Button label="Resume" icon="play" size="large" onPress={() => continueRide.run()} />
-      <Button label="Finish" variant="outlined" size="large" onPress={() => stop.run()} />
+      <Row style={styles.buttons}>
+        <Button
+          label="Resume"
+          icon="play"
+          size="large"
+          style={styles.button}
+          onPress={() => continueRide.run()}
+        />
+        <Button
+          label="Finish"
+          variant="outlined"
+          size="large"
+          style={styles.button}
+          onPress={() => stop.run()}
+        />
+      </Row>
     </AppDialog>
   );
 }
 
-const styles = StyleSheet.create({ figures: { marginBottom: spacing.md } });
+const styles = StyleSheet.create({
+  figures: { marginBottom: spacing.md },
+  buttons: { flexWrap: 'wrap', gap: spacing.sm },
+  // Side by side only in the wide dialog of a rotated phone.
+  button: { flexGrow: 1, flexBasis: 180 },
+});

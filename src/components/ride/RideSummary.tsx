@@ -7,6 +7,7 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { TitleHeader } from '@/components/common/Header';
 import { Row } from '@/components/common/Row';
 import { ScreenContent, ScreenFooter } from '@/components/common/Screen';
+import { TextScaleLimit, textScaleLimits } from '@/components/common/textScale';
 import { UrgentTaskNotice } from '@/components/maintenance/UrgentTaskNotice';
 import { useAction } from '@/hooks/useAction';
 import { useDefinedForm } from '@/hooks/useDefinedForm';
@@ -60,11 +61,13 @@ export function RideSummary({ ride }: { ride: Ride }): ReactElement {
 
   return (
     <>
-      <TitleHeader title="Ride finished">
-        <AppText variant="secondary" maxFontSizeMultiplier={1}>
-          {`${formatDate(ride.startedAt, 'weekday')}, ${formatDate(ride.startedAt, 'time')}`}
-        </AppText>
-      </TitleHeader>
+      <TextScaleLimit value={textScaleLimits.riding}>
+        <TitleHeader title="Ride finished">
+          <AppText variant="secondary" maxFontSizeMultiplier={1}>
+            {`${formatDate(ride.startedAt, 'weekday')}, ${formatDate(ride.startedAt, 'time')}`}
+          </AppText>
+        </TitleHeader>
+      </TextScaleLimit>
       <ScreenContent>
         <TrackCard rideId={ride.id} />
         <RideFiguresCard

@@ -37,7 +37,7 @@ const PROMPTS: Record<StartBlocker, Prompt> = {
     icon: 'map-marker-radius-outline',
     title: 'Precise location is off',
     message:
-      'An approximate location cannot measure a ride. Turn on precise location for Waywiser.',
+      'An approximate location cannot measure a ride. Switch on precise location for Waywiser.',
     actionLabel: 'Open settings',
   },
   servicesOff: {

@@ -44,7 +44,12 @@ export function RenameRouteSheet({ route, onClose }: RenameRouteSheetProps): Rea
           returnKeyType="done"
           onSubmitEditing={() => saveName()}
         />
-        <Button label="Save" isBusy={renameRoute.isPending} onPress={() => saveName()} />
+        <Button
+          label="Save"
+          size="large"
+          isBusy={renameRoute.isPending}
+          onPress={() => saveName()}
+        />
       </Sheet>
       <ConfirmDialog
         isVisible={isConfirmingDiscard}

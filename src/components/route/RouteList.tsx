@@ -82,12 +82,12 @@ export function RouteList({ routes }: { routes: RouteSummary[] }): ReactElement 
               : []),
             createRideItem(overlay.route, 'reverse'),
             {
-              label: 'Rename',
+              label: 'Rename route',
               icon: 'pencil-outline',
               onPress: () => setOverlay({ ...overlay, kind: 'rename' }),
             },
             {
-              label: 'Delete',
+              label: 'Delete route',
               icon: 'trash-can-outline',
               isDestructive: true,
               onPress: () => setOverlay({ ...overlay, kind: 'delete' }),
@@ -107,7 +107,7 @@ export function RouteList({ routes }: { routes: RouteSummary[] }): ReactElement 
               ? 'Your current ride keeps recording, without turn prompts.'
               : 'Rides that followed it stay in History.'
           }`}
-          confirmLabel="Delete route"
+          confirmLabel="Delete"
           isDestructive
           onConfirm={() => {
             closeOverlay();

@@ -6,6 +6,7 @@ import { Card } from '@/components/common/Card';
 import { FigureValue } from '@/components/common/Figure';
 import { IconButton } from '@/components/common/IconButton';
 import { Fill, Row } from '@/components/common/Row';
+import { TextScaleLimit, textScaleLimits } from '@/components/common/textScale';
 import { Touchable } from '@/components/common/Touchable';
 import { Thumbnail } from '@/components/map/Thumbnail';
 import { spacing } from '@/constants/theme';
@@ -37,16 +38,18 @@ export function RouteRow({ route, isActive, onPress, onOpenMenu }: RouteRowProps
           style={styles.summary}
         >
           <Thumbnail thumbnail={route.thumbnail} />
-          <Fill style={styles.text}>
-            <AppText variant="rowTitle" numberOfLines={2}>
-              {route.name}
-            </AppText>
-            <Row style={styles.figures}>
-              <FigureValue value={length} />
-              <AppText variant="secondary">{turnsText}</AppText>
-            </Row>
-            {isActive && <Badge label="Riding now" tone="positive" icon="navigation" />}
-          </Fill>
+          <TextScaleLimit value={textScaleLimits.narrowColumn}>
+            <Fill style={styles.text}>
+              <AppText variant="rowTitle" numberOfLines={2}>
+                {route.name}
+              </AppText>
+              <Row style={styles.figures}>
+                <FigureValue value={length} />
+                <AppText variant="secondary">{turnsText}</AppText>
+              </Row>
+              {isActive && <Badge label="Riding now" tone="positive" icon="navigation" />}
+            </Fill>
+          </TextScaleLimit>
         </Touchable>
         <IconButton icon="dots-vertical" label={`Options for ${route.name}`} onPress={onOpenMenu} />
       </Row>

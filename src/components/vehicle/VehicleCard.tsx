@@ -7,6 +7,7 @@ import { Figure, FigureValue } from '@/components/common/Figure';
 import { IconCircle } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { Fill, Row } from '@/components/common/Row';
+import { TextScaleLimit, textScaleLimits } from '@/components/common/textScale';
 import { TaskStatusLine } from '@/components/maintenance/TaskStatusLine';
 import { spacing, touchTargets } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -19,9 +20,6 @@ import { describeTask } from '@/lib/maintenance/taskText';
 import type { VehicleWithTotals } from '@/lib/models';
 import { openVehicleDetail, openVehicleForm } from './vehicleRoutes';
 import { VEHICLE_TYPE_DISPLAY } from './vehicleTypes';
-
-/** The name and type sit in a narrow column, between the icon and the buttons. */
-const MAX_HEADER_TEXT_SCALE = 1.4;
 
 export function VehicleCard({ vehicle }: { vehicle: VehicleWithTotals }): ReactElement {
   const formatter = useFormatter();
@@ -49,14 +47,12 @@ export function VehicleCard({ vehicle }: { vehicle: VehicleWithTotals }): ReactE
           style={[styles.header, { paddingRight: buttonCount * touchTargets.regular - spacing.md }]}
         >
           <IconCircle name={typeDisplay.icon} />
-          <Fill>
-            <AppText variant="heading" maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
-              {vehicle.name}
-            </AppText>
-            <AppText variant="secondary" maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
-              {typeDisplay.label}
-            </AppText>
-          </Fill>
+          <TextScaleLimit value={textScaleLimits.narrowColumn}>
+            <Fill>
+              <AppText variant="heading">{vehicle.name}</AppText>
+              <AppText variant="secondary">{typeDisplay.label}</AppText>
+            </Fill>
+          </TextScaleLimit>
         </Row>
         <FigureValue value={odometer} size="large" />
         <Row style={styles.figures}>

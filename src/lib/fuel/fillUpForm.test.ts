@@ -73,7 +73,7 @@ describe('a new entry', () => {
   });
 
   it('cannot exceed the total by more', () => {
-    expect(submit({ odometerM: '2002' })).toBe("That is above this vehicle's odometer, 2,000 km.");
+    expect(submit({ odometerM: '2002' })).toBe('That is above this vehicle’s odometer, 2,000 km.');
   });
 
   it('offers an odometer update for a reading above the total', () => {

@@ -12,7 +12,7 @@ test('a new record is for today and the current odometer', () => {
 
 test.each([
   [{ date: '2027-01-12' }, 'Choose today or an earlier day.'],
-  [{ odometerM: '12480' }, "That is above this vehicle's odometer, 12,478 km."],
+  [{ odometerM: '12480' }, 'That is above this vehicle’s odometer, 12,478 km.'],
 ])('%j is rejected', (changes, expectedMessage) => {
   expect(getErrorMessages(schema, { ...defaultValues, ...changes })).toEqual([expectedMessage]);
 });

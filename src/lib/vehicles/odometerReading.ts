@@ -21,5 +21,5 @@ export function isAboveTotal(
 /** Returns the error message for a reading for which `isAboveTotal` is true. */
 export function describeAboveTotal(formatter: NumberFormatter, totalOdometerM: number): string {
   const totalText = joinMeasurement(formatter.formatOdometer(totalOdometerM));
-  return `That is above this vehicle's odometer, ${totalText}.`;
+  return `That is above this vehicle’s odometer, ${totalText}.`;
 }

@@ -1,4 +1,4 @@
-import { getBearingDeg, getDistanceM, wrapDegrees } from '@/lib/geo/distance';
+import { getBearingDeg, getDistanceM, RADIANS_PER_DEGREE, wrapDegrees } from '@/lib/geo/distance';
 import { getPositionAt, type MeasuredLine } from './measuredLine';
 
 export type TurnDirection = 'left' | 'right' | 'slight-left' | 'slight-right' | 'u-turn';
@@ -23,6 +23,12 @@ const MIN_TURN_ANGLE_DEG = 30;
 const MIN_FULL_TURN_ANGLE_DEG = 60;
 const MIN_U_TURN_ANGLE_DEG = 150;
 
+/** Two bearings at `MIN_TURN_ANGLE_DEG` make a line at least this much longer than its chord. */
+const MIN_EXCESS_LENGTH_M =
+  2 *
+  (BEARING_SPAN_M - CORNER_RADIUS_M) *
+  (1 - Math.cos((MIN_TURN_ANGLE_DEG / 2) * RADIANS_PER_DEGREE));
+
 /** A point at which the bearing changes by more than `MIN_TURN_ANGLE_DEG`. */
 interface Candidate {
   routeIndex: number;
@@ -38,22 +44,38 @@ interface Candidate {
 /** Consecutive candidates, in route order. Never empty. */
 type Group = Candidate[];
 
-function findCandidates(line: MeasuredLine): Candidate[] {
-  const candidates: Candidate[] = [];
-  line.distancesM.forEach((distanceM, routeIndex) => {
-    if (distanceM < BEARING_SPAN_M || distanceM > line.lengthM - BEARING_SPAN_M) return;
+/** Excludes the points where the line is too straight for a turn, without taking their bearings. */
+function findCurvedIndices({ points, distancesM, lengthM }: MeasuredLine): number[] {
+  const curvedIndices: number[] = [];
+  // The points that enclose both bearing spans.
+  let startIndex = 0;
+  let endIndex = 0;
+  distancesM.forEach((distanceM, routeIndex) => {
+    const startM = distanceM - BEARING_SPAN_M;
+    const endM = distanceM + BEARING_SPAN_M;
+    if (startM < 0 || endM > lengthM) return;
+    while (distancesM[startIndex + 1] <= startM) startIndex++;
+    while (distancesM[endIndex] < endM) endIndex++;
+    const chordM = getDistanceM(points[startIndex], points[endIndex]);
+    const excessLengthM = distancesM[endIndex] - distancesM[startIndex] - chordM;
+    if (excessLengthM >= MIN_EXCESS_LENGTH_M) curvedIndices.push(routeIndex);
+  });
+  return curvedIndices;
+}
 
+function findCandidates(line: MeasuredLine): Candidate[] {
+  return findCurvedIndices(line).flatMap((routeIndex) => {
+    const distanceM = line.distancesM[routeIndex];
     const entry = getPositionAt(line, distanceM - BEARING_SPAN_M);
     const exit = getPositionAt(line, distanceM + BEARING_SPAN_M);
     const entryBearingDeg = getBearingDeg(entry, getPositionAt(line, distanceM - CORNER_RADIUS_M));
     const exitBearingDeg = getBearingDeg(getPositionAt(line, distanceM + CORNER_RADIUS_M), exit);
     const angleDeg = wrapDegrees(exitBearingDeg - entryBearingDeg);
-    if (Math.abs(angleDeg) <= MIN_TURN_ANGLE_DEG) return;
+    if (Math.abs(angleDeg) <= MIN_TURN_ANGLE_DEG) return [];
 
     const chordM = getDistanceM(entry, exit);
-    candidates.push({ routeIndex, distanceM, entryBearingDeg, exitBearingDeg, angleDeg, chordM });
+    return { routeIndex, distanceM, entryBearingDeg, exitBearingDeg, angleDeg, chordM };
   });
-  return candidates;
 }
 
 /** A reversal has no side: noise decides the sign of its angle. */

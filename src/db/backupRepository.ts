@@ -7,7 +7,6 @@ import {
   type SmallCollection,
 } from '@/lib/backup/backupFormat';
 import type { StoredData } from '@/lib/backup/mergePlan';
-import type { LatLon } from '@/lib/models';
 
 /** Table and column names are interpolated into SQL here; they come from `RECORD_SCHEMAS`. */
 
@@ -100,19 +99,6 @@ export async function getRoutePointsSizeBytes(sql: SqlDriver): Promise<number> {
 /** Lets rows precede the rows that they refer to, until the open transaction commits. */
 export function deferForeignKeys(sql: SqlDriver): Promise<void> {
   return sql.execute('PRAGMA defer_foreign_keys = ON');
-}
-
-/** Lists every `stride`th position of a ride's track, starting with its first, and its last. */
-export function sampleTrack(sql: SqlDriver, rideId: string, stride: number): Promise<LatLon[]> {
-  return sql.getAll(
-    `WITH track AS NOT MATERIALIZED (
-       SELECT * FROM trackPoints WHERE rideKey = (SELECT rideKey FROM rides WHERE id = ?)
-     )
-     SELECT lat, lon FROM (SELECT seq, lat, lon, row_number() OVER (ORDER BY seq) AS rowNumber FROM track)
-     WHERE (rowNumber - 1) % ? = 0 OR seq = (SELECT max(seq) FROM track)
-     ORDER BY seq`,
-    [rideId, stride],
-  );
 }
 
 /** Returns the start of the first saved ride after `afterMs`, or of all rides if it is null. */

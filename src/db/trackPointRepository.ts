@@ -1,4 +1,4 @@
-import type { SqlDriver } from '@/adapters/types';
+import type { SqlDriver, SqlValue } from '@/adapters/types';
 import type { TrackPoint } from '@/lib/models';
 
 const COLUMNS = 'seq, segment, timestampMs, lat, lon, accuracyM, speedMps, altitudeM';
@@ -15,20 +15,14 @@ export async function insertTrackPoints(
 ): Promise<void> {
   for (let startIndex = 0; startIndex < points.length; startIndex += INSERT_BATCH_SIZE) {
     const batch = points.slice(startIndex, startIndex + INSERT_BATCH_SIZE);
-    const values = batch.flatMap((point) => [
-      point.seq,
-      point.segment,
-      point.timestampMs,
-      point.lat,
-      point.lon,
-      point.accuracyM,
-      point.speedMps,
-      point.altitudeM,
-    ]);
+    const parameters: SqlValue[] = [rideId];
+    for (const { seq, segment, timestampMs, lat, lon, accuracyM, speedMps, altitudeM } of batch) {
+      parameters.push(seq, segment, timestampMs, lat, lon, accuracyM, speedMps, altitudeM);
+    }
     await sql.run(
       `INSERT INTO trackPoints (rideKey, ${COLUMNS})
        SELECT ${RIDE_KEY}, * FROM (VALUES ${batch.map(() => ROW_PLACEHOLDERS).join(', ')})`,
-      [rideId, ...values],
+      parameters,
     );
   }
 }

@@ -7,11 +7,11 @@ import { listTrackSamples } from './trackSampleRepository';
 import { insertVehicle } from './vehicleRepository';
 
 /** Returns the indexes of the samples of a 20-point track whose second segment starts at index 8. */
-async function listSampleIndexes(sampleCount) {
-  const points = Array.from({ length: 20 }, (_, seq) => ({
-    seq,
-    segment: seq < 8 ? 0 : 1,
-    timestampMs: seq,
+async function listSampleIndexes(sampleCount, firstSeq = 0) {
+  const points = Array.from({ length: 20 }, (_, index) => ({
+    seq: firstSeq + index,
+    segment: index < 8 ? 0 : 1,
+    timestampMs: index,
     lat: 47,
     lon: 11,
     accuracyM: 4,
@@ -33,4 +33,8 @@ test('samples are evenly spaced and keep the ends of each segment', async () => 
 
 test('a short track is returned whole', async () => {
   expect(await listSampleIndexes(100)).toHaveLength(20);
+});
+
+test('the spacing does not depend on the first seq', async () => {
+  expect(await listSampleIndexes(4, 1000)).toEqual(await listSampleIndexes(4));
 });

@@ -16,7 +16,7 @@ export function listTrackSamples(
      ),
      segmentEnds AS (SELECT min(seq) AS firstSeq, max(seq) AS lastSeq FROM points GROUP BY segment)
      SELECT segment, timestampMs, lat, lon, speedMps, altitudeM FROM points
-     WHERE seq % (SELECT max(seq) / CAST(? AS INTEGER) + 1 FROM points) = 0
+     WHERE seq % (SELECT (count(*) - 1) / CAST(? AS INTEGER) + 1 FROM points) = 0
        OR seq IN (SELECT firstSeq FROM segmentEnds UNION SELECT lastSeq FROM segmentEnds)
      ORDER BY seq`,
     [rideId, sampleCount],

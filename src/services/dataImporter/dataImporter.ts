@@ -61,7 +61,7 @@ export async function importBackup(
     const stored = await getStoredData(sql);
     const plan = planMerge(index, stored);
     await assertFreeSpace(files, estimateRequiredBytes(plan));
-    await writeMerge({ sql, files, file, index, plan, checkpoint });
+    await writeMerge({ sql, files, file, plan, checkpoint });
     await checkpoint(1);
     return { plan, hadVehicles: stored.ids.vehicles.size > 0 };
   });

@@ -1,21 +1,22 @@
 import type { FileAdapter, FileReference, SqlDriver } from '@/adapters/types';
-import { deferForeignKeys, sampleTrack } from '@/db/backupRepository';
+import { deferForeignKeys } from '@/db/backupRepository';
 import { insertFuelEntry } from '@/db/fuelEntryRepository';
 import { insertMaintenanceRecord, insertMaintenanceTask } from '@/db/maintenanceRepository';
 import { insertRide, updateRide } from '@/db/rideRepository';
 import { insertRoute } from '@/db/routeRepository';
 import { insertTrackPoints } from '@/db/trackPointRepository';
+import { listTrackSamples } from '@/db/trackSampleRepository';
 import { insertVehicle } from '@/db/vehicleRepository';
 import type { BackupRecord } from '@/lib/backup/backupFormat';
 import { createDamageError } from '@/lib/backup/backupParser';
-import type { BackupIndex, MergePlan } from '@/lib/backup/mergePlan';
+import type { MergePlan } from '@/lib/backup/mergePlan';
 import { encodeThumbnail } from '@/lib/geo/thumbnail';
 import type { Ride, Route, TrackPoint } from '@/lib/models';
 import type { Checkpoint } from '@/services/dataTransfer';
 import { readBackup } from './readBackup';
 
 /** A thumbnail is drawn from about this many evenly spaced points of its track. */
-const THUMBNAIL_SAMPLE_SIZE = 200;
+const THUMBNAIL_SAMPLE_COUNT = 200;
 /** The part of the progress bar for reading and storing points; thumbnails take the rest. */
 const POINTS_PROGRESS_FRACTION = 0.8;
 
@@ -23,7 +24,6 @@ interface MergeContext {
   sql: SqlDriver;
   files: FileAdapter;
   file: FileReference;
-  index: BackupIndex;
   plan: MergePlan;
   checkpoint: Checkpoint;
 }
@@ -96,13 +96,11 @@ async function insertPoints({ sql, files, file, plan, checkpoint }: MergeContext
   });
 }
 
-async function writeThumbnails({ sql, index, plan, checkpoint }: MergeContext): Promise<void> {
+async function writeThumbnails({ sql, plan, checkpoint }: MergeContext): Promise<void> {
   const { rides } = plan.newRecords;
   for (const [rideIndex, { id }] of rides.entries()) {
-    const pointCount = index.pointCountsByRideId.get(id);
-    if (pointCount === undefined) continue;
-    const positions = await sampleTrack(sql, id, Math.ceil(pointCount / THUMBNAIL_SAMPLE_SIZE));
-    await updateRide(sql, id, { thumbnail: encodeThumbnail(positions) });
+    const samples = await listTrackSamples(sql, id, THUMBNAIL_SAMPLE_COUNT);
+    await updateRide(sql, id, { thumbnail: encodeThumbnail(samples) });
     await checkpoint(1 - (1 - POINTS_PROGRESS_FRACTION) * (1 - rideIndex / rides.length));
   }
 }

@@ -2,7 +2,7 @@ import type { SqlDriver } from '@/adapters/types';
 import { insertRide } from '@/db/rideRepository';
 import { insertRoute } from '@/db/routeRepository';
 import { insertTrackPoints } from '@/db/trackPointRepository';
-import { listVehicles, updateVehicle } from '@/db/vehicleRepository';
+import { getVehicle, updateVehicle } from '@/db/vehicleRepository';
 import { encodeThumbnail } from '@/lib/geo/thumbnail';
 import { createRoute } from '@/lib/gpx/createRoute';
 import type { GpxTrack } from '@/lib/gpx/gpxTrack';
@@ -30,8 +30,8 @@ export function saveGpxSelection(
   }
 
   async function saveRides(sql: SqlDriver): Promise<void> {
-    const vehicle = (await listVehicles(sql)).find(({ id }) => id === vehicleId);
-    if (vehicle === undefined) throw new Error(`No vehicle has the id ${vehicleId}`);
+    const vehicle = vehicleId === null ? null : await getVehicle(sql, vehicleId);
+    if (vehicle === null) throw new Error(`No vehicle has the id ${vehicleId}`);
 
     const rides: ReplayedTrack['ride'][] = [];
     await saveEachTrack(rideTracks, async (track) => {

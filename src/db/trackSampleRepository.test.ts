@@ -7,9 +7,9 @@ import { listTrackSamples } from './trackSampleRepository';
 import { insertVehicle } from './vehicleRepository';
 
 /** Returns the indexes of the samples of a 20-point track whose second segment starts at index 8. */
-async function listSampleIndexes(sampleCount, firstSeq = 0) {
+async function listSampleIndexes(sampleCount, getSeq = (index) => index) {
   const points = Array.from({ length: 20 }, (_, index) => ({
-    seq: firstSeq + index,
+    seq: getSeq(index),
     segment: index < 8 ? 0 : 1,
     timestampMs: index,
     lat: 47,
@@ -35,6 +35,6 @@ test('a short track is returned whole', async () => {
   expect(await listSampleIndexes(100)).toHaveLength(20);
 });
 
-test('the spacing does not depend on the first seq', async () => {
-  expect(await listSampleIndexes(4, 1000)).toEqual(await listSampleIndexes(4));
+test('gaps in seq do not change the samples', async () => {
+  expect(await listSampleIndexes(4, (index) => 5 * index + 1)).toEqual(await listSampleIndexes(4));
 });

@@ -3,7 +3,7 @@ import type { TrackSample } from '@/lib/rides/profiles';
 
 /**
  * Lists about `sampleCount` evenly spaced points of a ride, plus both ends of every segment. A
- * shorter track is returned whole.
+ * shorter track is returned whole. The spacing counts rows, because an imported `seq` may have gaps.
  */
 export function listTrackSamples(
   sql: SqlDriver,
@@ -15,8 +15,9 @@ export function listTrackSamples(
        SELECT * FROM trackPoints WHERE rideKey = (SELECT rideKey FROM rides WHERE id = ?)
      ),
      segmentEnds AS (SELECT min(seq) AS firstSeq, max(seq) AS lastSeq FROM points GROUP BY segment)
-     SELECT segment, timestampMs, lat, lon, speedMps, altitudeM FROM points
-     WHERE seq % (SELECT (count(*) - 1) / CAST(? AS INTEGER) + 1 FROM points) = 0
+     SELECT segment, timestampMs, lat, lon, speedMps, altitudeM
+     FROM (SELECT *, row_number() OVER (ORDER BY seq) - 1 AS pointIndex FROM points)
+     WHERE pointIndex % (SELECT (count(*) - 1) / CAST(? AS INTEGER) + 1 FROM points) = 0
        OR seq IN (SELECT firstSeq FROM segmentEnds UNION SELECT lastSeq FROM segmentEnds)
      ORDER BY seq`,
     [rideId, sampleCount],

@@ -7,7 +7,7 @@ type Operation<Result> = (sql: SqlDriver) => Promise<Result>;
 
 /**
  * One connection behind one queue: expo-sqlite would otherwise absorb unrelated statements into an
- * open transaction. An operation must not call `read` or `write`, which would wait on itself.
+ * open transaction. An operation must not call `read` or `write`, which would deadlock.
  */
 export interface Database {
   /** No other operation runs meanwhile, so all its statements see one snapshot. */

@@ -20,7 +20,7 @@ const INITIAL_SCHEMA = `
     lengthM REAL NOT NULL,
     importedAt TEXT NOT NULL,
     turnCount INTEGER NOT NULL,
-    isSparse INTEGER NOT NULL DEFAULT 0,
+    isSparse INTEGER NOT NULL,
     thumbnail TEXT NOT NULL,
     -- Last, so that SQLite reads the other columns without its overflow pages.
     points TEXT NOT NULL

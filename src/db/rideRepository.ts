@@ -1,7 +1,9 @@
 import type { SqlDriver } from '@/adapters/types';
+import type { RideSpan } from '@/lib/gpx/rideSpan';
 import type { Ride, RideTotals } from '@/lib/models';
 import { getRideTitle } from '@/lib/rides/rideTitle';
 import { normalizeSearchText } from '@/lib/rides/searchText';
+import { MS_PER_SECOND } from '@/lib/time';
 import { getFirstRow, insertRow, updateRow } from './rows';
 
 const RIDE_COLUMNS = `id, vehicleId, title, note, startedAt, endedAt, distanceM, movingTimeS,
@@ -32,6 +34,15 @@ export function getRide(sql: SqlDriver, rideId: string): Promise<Ride | null> {
 /** Returns the ride that is being recorded or waits on Ride summary. There is at most one. */
 export function getUnsavedRide(sql: SqlDriver): Promise<Ride | null> {
   return getFirstRow(sql, `SELECT ${RIDE_COLUMNS} FROM rides WHERE isSaved = 0`);
+}
+
+/** Lists the span of every ride that has a track, an unsaved one included. */
+export function listRideSpans(sql: SqlDriver): Promise<RideSpan[]> {
+  return sql.getAll(`
+    SELECT startedAtMs, startedAtMs + totalTimeS * ${MS_PER_SECOND} AS endedAtMs, lat, lon
+    FROM rides CROSS JOIN trackPoints ON trackPoints.rideKey = rides.rideKey
+    WHERE seq = (SELECT min(seq) FROM trackPoints WHERE rideKey = rides.rideKey)
+  `);
 }
 
 export type RideChanges = Partial<

@@ -43,7 +43,7 @@ const optionalQuantity = quantity.nullable().default(null);
 /** Stored as a receiver or a GPX file gave it, which may be negative. */
 const optionalReading = z.number().nullable().default(null);
 const optionalText = z.string().nullable().default(null);
-const ordinal = z.int().nonnegative();
+const nonNegativeInteger = z.int().nonnegative();
 const rideDateTime = dateTime.transform(toRideDateTime);
 const entryDate = dateOrTimeSchema.transform(toEntryDate);
 
@@ -74,18 +74,18 @@ export const RECORD_SCHEMAS = {
     avgSpeedMps: quantity,
     routeId: optionalText,
   }),
-  // Nearly all records are track points, and the compiled schema is over ten times as fast.
+  // Nearly all records are track points, and a compiled schema is many times as fast.
   trackPoints: z.compile(
     z.object({
       rideId: id,
-      seq: ordinal,
+      seq: nonNegativeInteger,
       lat: z.number().min(-MAX_LAT_DEG).max(MAX_LAT_DEG),
       lon: z.number().min(-MAX_LON_DEG).max(MAX_LON_DEG),
       speedMps: optionalReading,
       accuracyM: quantity,
       altitudeM: optionalReading,
       timestamp: dateTime,
-      segment: ordinal,
+      segment: nonNegativeInteger,
     }),
   ),
   fuelEntries: z.object({

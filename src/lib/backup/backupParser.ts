@@ -60,7 +60,7 @@ export function createBackupParser(handlers: RecordHandlers): BackupParser {
   let decoder: TextDecoder | undefined;
   let collection: Collection | undefined;
   let recordNumber = 0;
-  /** Held back until the version is known: another version's records are not damaged. */
+  /** Deferred until `version` is known, because another version may have other schemas. */
   let damageCause: string | undefined;
 
   function reportDamage(cause: string): void {

@@ -121,7 +121,7 @@ export function planMerge(index: BackupIndex, stored: StoredData): MergePlan {
   );
   const newRecords = {
     vehicles,
-    // A ride outlives its route, so a missing route is no damage.
+    // Deleting a route keeps its rides, so a missing route is not an error.
     rides: listNewRecords('rides').map((ride) =>
       ride.routeId === null || routeIds.has(ride.routeId) ? ride : { ...ride, routeId: null },
     ),

@@ -70,7 +70,7 @@ export function getBounds(points: readonly Point[]): Bounds {
   return bounds;
 }
 
-/** Returns the north-up camera that shows all `positions` (at least one), `padding` points in. */
+/** Returns the north-up camera that shows all `positions` (at least one), inset by `padding`. */
 export function fitCamera(positions: readonly LatLon[], size: Size, padding: number): Camera {
   const { minX, minY, maxX, maxY } = getBounds(
     positions.map((position) => projectPosition(position, positions[0].lon)),
@@ -94,16 +94,20 @@ export function getOffsetFromCenter(position: LatLon, camera: Camera): Point {
   return { x: (point.x - center.x) * scale, y: (point.y - center.y) * scale };
 }
 
+/** Rotates a point clockwise on the screen, around the origin. */
+export function rotatePoint({ x, y }: Point, angleDeg: number): Point {
+  const sine = Math.sin(angleDeg * RADIANS_PER_DEGREE);
+  const cosine = Math.cos(angleDeg * RADIANS_PER_DEGREE);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
 /** Returns the camera after the map has been dragged by `drag` screen points. */
 export function panCamera(camera: Camera, drag: Point): Camera {
-  const heading = camera.headingDeg * RADIANS_PER_DEGREE;
+  const offset = rotatePoint(drag, camera.headingDeg);
   const center = projectPosition(camera.center, camera.center.lon);
   const scale = 2 ** camera.zoom;
   return {
     ...camera,
-    center: unprojectPoint({
-      x: center.x - (drag.x * Math.cos(heading) - drag.y * Math.sin(heading)) / scale,
-      y: center.y - (drag.x * Math.sin(heading) + drag.y * Math.cos(heading)) / scale,
-    }),
+    center: unprojectPoint({ x: center.x - offset.x / scale, y: center.y - offset.y / scale }),
   };
 }

@@ -22,7 +22,7 @@ export function createRoute(name: string, positions: readonly LatLon[], nowMs: n
   };
 }
 
-/** Tells whether the points of a route are too far apart for useful turn prompts. */
+/** Returns whether the points of a route are too far apart for useful turn prompts. */
 export function isSparseRoute({ points, lengthM }: Pick<Route, 'points' | 'lengthM'>): boolean {
   return lengthM > MAX_MEAN_SPACING_M * (points.length - 1);
 }

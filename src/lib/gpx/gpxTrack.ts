@@ -1,6 +1,6 @@
 import type { LatLon } from '@/lib/models';
 
-/** Values that the file omits or garbles are null. */
+/** Values that the file omits, or that cannot be parsed, are null. */
 export interface GpxPoint extends LatLon {
   timestampMs: number | null;
   altitudeM: number | null;

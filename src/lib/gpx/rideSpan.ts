@@ -15,7 +15,7 @@ export function getRideSpan({ ride, points: [{ lat, lon }] }: ReplayedTrack): Ri
   return { lat, lon, startedAtMs: Date.parse(ride.startedAt), endedAtMs: Date.parse(ride.endedAt) };
 }
 
-/** Tells whether `knownSpan` starts at the same place as `span` and covers most of its time. */
+/** Returns whether `knownSpan` starts near the start of `span` and covers most of its time. */
 export function isCoveredBy(span: RideSpan, knownSpan: RideSpan): boolean {
   const overlapMs =
     Math.min(span.endedAtMs, knownSpan.endedAtMs) -

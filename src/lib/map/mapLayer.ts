@@ -1,9 +1,10 @@
-import { RADIANS_PER_DEGREE, wrapDegrees } from '@/lib/geo/distance';
+import { wrapDegrees } from '@/lib/geo/distance';
 import {
   type Camera,
   getOffsetFromCenter,
   type Point,
   projectPosition,
+  rotatePoint,
   type Size,
 } from '@/lib/geo/projection';
 import { simplifyPoints } from '@/lib/geo/simplifyLine';
@@ -26,12 +27,6 @@ export interface LayerTransform extends Point {
   scale: number;
 }
 
-function rotatePoint({ x, y }: Point, angleDeg: number): Point {
-  const sine = Math.sin(angleDeg * RADIANS_PER_DEGREE);
-  const cosine = Math.cos(angleDeg * RADIANS_PER_DEGREE);
-  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
-}
-
 export function getScreenPoint(position: LatLon, camera: Camera): Point {
   return rotatePoint(getOffsetFromCenter(position, camera), -camera.headingDeg);
 }
@@ -45,7 +40,7 @@ export function getLayerTransform(anchor: Camera, camera: Camera): LayerTransfor
   };
 }
 
-/** Returns whether the layer of `anchor` can stand for a view of `size` through `camera`. */
+/** Returns whether the layer of `anchor` covers a view of `size` through `camera`. */
 export function canReuseLayer(anchor: Camera, camera: Camera, size: Size): boolean {
   if (Math.abs(camera.zoom - anchor.zoom) > MAX_ZOOM_CHANGE) return false;
   const { x, y, rotationDeg, scale } = getLayerTransform(camera, anchor);

@@ -2,15 +2,15 @@ import { getDistanceM, movePosition, wrapDegrees } from '@/lib/geo/distance';
 import { type Camera, getMetresPerPoint } from '@/lib/geo/projection';
 import { MS_PER_SECOND } from '@/lib/time';
 
-/** Covers one missed fix. Any longer, the camera would run on after the signal is lost. */
+/** Covers one missed fix. A longer time would keep the camera moving after signal loss. */
 const MAX_EXTRAPOLATION_MS = 1500;
 
-/** A stationary receiver wanders by about this much from fix to fix. */
+/** A stationary receiver drifts by about this much from fix to fix. */
 const STANDSTILL_DRIFT_M = 3;
 /** Off route, that drift changes the zoom by up to this much. */
 const STANDSTILL_DRIFT_ZOOM = 0.1;
 
-/** In points, about three screens. A longer transition is a blur that loads every tile on its way. */
+/** In points, about three screens. A longer transition would load every tile on its path. */
 const MAX_ANIMATED_DISTANCE = 2500;
 
 export interface CameraTransition {

@@ -42,10 +42,10 @@ function getDuePrompt(guidance: Guidance, units: LengthUnits): Prompt | null {
     distanceM <= Math.max(lead.distanceM, lead.timeS * match.rider.speedMps);
 
   if (kind !== 'finish' && isWithin(TURN_LEAD)) {
-    const sequel = followingManeuver
+    const followingClause = followingManeuver
       ? `, then ${toClause(MANEUVER_LABELS[followingManeuver.kind])}`
       : '';
-    return { key: `turn ${index}`, text: MANEUVER_LABELS[kind] + sequel };
+    return { key: `turn ${index}`, text: MANEUVER_LABELS[kind] + followingClause };
   }
   if (isWithin(ADVANCE_LEAD) && !isWithin(LATEST_ADVANCE_LEAD)) {
     const text = `In ${formatSpokenDistance(distanceM, units)}, ${toClause(MANEUVER_LABELS[kind])}`;

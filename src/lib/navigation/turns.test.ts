@@ -66,6 +66,11 @@ describe.each([1, 7, 100])('findTurns with a point every %d m', (spacingM) => {
 });
 
 describe('findTurns', () => {
+  it('finds a turn just over 30° whose bearing spans end exactly at its neighbouring points', () => {
+    const points = buildLine(buildLegs([200, 200], [30.1]), { spacingM: 20 });
+    expect(findDirections(points)).toEqual(['slight-right']);
+  });
+
   it('finds no turn where a line crosses the 180° meridian', () => {
     const origin = { lat: -16.8, lon: 179.999 };
     expect(findDirections(buildLine([[80, 500]], { origin, spacingM: 10 }))).toEqual([]);

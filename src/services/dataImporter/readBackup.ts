@@ -12,10 +12,10 @@ import { createCheckpoint, type TransferOptions } from '@/services/dataTransfer'
 const MAX_FILE_SIZE_GB = 16;
 const BYTES_PER_GB = 1_000_000_000;
 
-/** About 550 track points, which take some 20 ms to read and store without a JIT. */
+/** About 550 track points, which keeps one step far below the 100 ms limit for a block. */
 const CHUNK_SIZE_BYTES = 128 * 1024;
 
-/** Streams a backup's records to `handlers`, and awaits `afterChunk` before it reads on. */
+/** Streams a backup's records to `handlers`, and awaits `afterChunk` before the next read. */
 export async function readBackup(
   files: FileAdapter,
   file: FileReference,

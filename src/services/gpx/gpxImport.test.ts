@@ -101,7 +101,7 @@ describe('previewGpxFiles', () => {
     expect(tracks.map(({ ride }) => ride?.isDuplicate)).toEqual([false, true]);
   });
 
-  it('accepts a ride at the same time in another place', async () => {
+  it('accepts a ride at the same time that starts at another position', async () => {
     const { previewTexts } = await setUpImport();
     const points = buildLine([[0, 5000]], { origin: movePosition(ORIGIN, 90, 20_000) });
     const times = { startedAt: '2026-06-01T10:00:00Z', intervalS: 5 };

@@ -1,5 +1,5 @@
 import type { FileReference } from '@/adapters/types';
-import { listRideSpans } from '@/db/rideSpanRepository';
+import { listRideSpans } from '@/db/rideRepository';
 import { listRouteSummaries } from '@/db/routeRepository';
 import { encodeThumbnail } from '@/lib/geo/thumbnail';
 import { createRoute, isSparseRoute } from '@/lib/gpx/createRoute';

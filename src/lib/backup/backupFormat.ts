@@ -158,7 +158,7 @@ export const RECORD_NAMES: Record<Collection, string> = {
   trackPoints: 'track point',
   fuelEntries: 'fill-up',
   routes: 'route',
-  maintenanceTasks: 'service task',
+  maintenanceTasks: 'service reminder',
   maintenanceRecords: 'service record',
 };
 

@@ -59,9 +59,9 @@ test.each([
     'ride 1 has no valid “startedAt”',
   ],
   [
-    'a service task without an interval',
+    'a service reminder without an interval',
     { maintenanceTasks: [buildBackupTask({ intervalM: null })] },
-    'service task 1 has no valid “intervalM”',
+    'service reminder 1 has no valid “intervalM”',
   ],
 ])('refuses %s', (_name, overrides, cause) => {
   expect(() => parseObject(buildBackup(overrides))).toThrow(cause);

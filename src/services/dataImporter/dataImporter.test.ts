@@ -167,7 +167,7 @@ describe('an inconsistent file', () => {
       'a fill-up belongs to a vehicle that is missing',
       { fuelEntries: [buildBackupFuelEntry({ vehicleId: 'x' })] },
     ],
-    ['a service record belongs to a service task that is missing', { maintenanceTasks: [] }],
+    ['a service record belongs to a service reminder that is missing', { maintenanceTasks: [] }],
     ['two rides have the same id', { rides: [buildRide(), buildRide()] }],
     [
       'two track points of a ride have the same “seq”',

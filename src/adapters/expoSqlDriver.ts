@@ -7,7 +7,7 @@ export async function openExpoSqlDriver(fileName: string): Promise<SqlDriver> {
   return {
     execute: (statements) => database.execAsync(statements),
     async run(statement, parameters = []) {
-      return { changeCount: (await database.runAsync(statement, parameters)).changes };
+      await database.runAsync(statement, parameters);
     },
     getAll: (statement, parameters = []) => database.getAllAsync(statement, parameters),
   };

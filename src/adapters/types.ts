@@ -27,7 +27,7 @@ export type SqlValue = string | number | null;
 export interface SqlDriver {
   /** Runs one or more statements without parameters. */
   execute(statements: string): Promise<void>;
-  run(statement: string, parameters?: SqlValue[]): Promise<{ changeCount: number }>;
+  run(statement: string, parameters?: SqlValue[]): Promise<void>;
   getAll<Row>(statement: string, parameters?: SqlValue[]): Promise<Row[]>;
 }
 

@@ -13,7 +13,6 @@ export async function openInMemorySqlDriver(): Promise<SqlDriver> {
     },
     async run(statement, parameters = []) {
       database.run(statement, parameters);
-      return { changeCount: database.getRowsModified() };
     },
     async getAll<Row>(statement: string, parameters: SqlValue[] = []) {
       const preparedStatement = database.prepare(statement, parameters);

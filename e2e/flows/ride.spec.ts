@@ -30,3 +30,23 @@ test('a ride survives a reload', async ({ app, page }) => {
 
   await expect(page.getByLabel('Distance: 2.0 km')).toBeVisible();
 });
+
+test('a notice leaves the live figures in view on a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 616 });
+  await app.open('/', 'worstCase');
+  await app.simulate({ updateMode: 'foregroundOnly' });
+  await app.press('Start');
+  await expect(app.getText('Keep Waywiser on screen')).toBeVisible();
+  await expect(page.getByLabel(/^Distance:/)).toBeInViewport({ ratio: 1 });
+});
+
+test('a snackbar stays above the riding controls', async ({ app }) => {
+  await app.open('/', 'realistic');
+  await app.press('Start');
+  await app.hold('Hold to stop');
+  await app.press('Discard');
+  await app.press('Discard ride');
+  const snackbar = await app.getText('Ride discarded').boundingBox();
+  const firstControl = await app.getButton('Navigate route').boundingBox();
+  expect(snackbar.y + snackbar.height).toBeLessThan(firstControl.y);
+});

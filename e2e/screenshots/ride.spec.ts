@@ -42,6 +42,9 @@ test('Ride while recording', async ({ app }) => {
   await app.capture('summary', { isWide: true });
   await app.press('Discard');
   await app.capture('summary-discard');
+  await app.press('Discard ride');
+  await expect(app.getText('Ride discarded')).toBeVisible();
+  await app.capture('ride-snackbar');
 });
 
 test('Ride with worst-case values', async ({ app }) => {

@@ -3,6 +3,8 @@ import { TextInput } from 'react-native';
 import { hideKeyboard, showKeyboard } from '@test/fakes/fakeSystemEvents';
 import { useFocusedFieldScroll, useIsKeyboardVisible } from './useKeyboard';
 
+beforeEach(hideKeyboard);
+
 describe('useIsKeyboardVisible', () => {
   test('is true once the keyboard shows', () => {
     const { result } = renderHook(useIsKeyboardVisible);

@@ -3,7 +3,7 @@ import { Keyboard, type ScrollView, TextInput } from 'react-native';
 import { spacing } from '@/constants/theme';
 
 export function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),

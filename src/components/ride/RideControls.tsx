@@ -48,7 +48,7 @@ export function RideControls({ vehicle, canStart, isStacked }: RideControlsProps
           size="large"
           isDisabled={!canStart}
           onPress={() => vehicle && start.run({ vehicleId: vehicle.id })}
-          style={isStacked ? styles.stackedStart : styles.start}
+          style={isStacked ? styles.stacked : styles.start}
         />
       ) : (
         <View style={[styles.activeControls, isStacked ? styles.grow : styles.row]}>
@@ -57,13 +57,13 @@ export function RideControls({ vehicle, canStart, isStacked }: RideControlsProps
             icon={isPaused ? 'play' : 'pause'}
             size="large"
             onPress={() => togglePause.run()}
-            style={isStacked ? styles.grow : styles.half}
+            style={isStacked ? styles.stacked : styles.half}
           />
           <HoldButton
             label="Hold to stop"
             icon="stop"
             onHold={() => stop.run()}
-            style={isStacked ? styles.grow : styles.half}
+            style={isStacked ? styles.stacked : styles.half}
           />
         </View>
       )}
@@ -73,7 +73,7 @@ export function RideControls({ vehicle, canStart, isStacked }: RideControlsProps
 
 const styles = StyleSheet.create({
   start: { minHeight: 88 },
-  stackedStart: { flexGrow: 1, borderRadius: radii.panel },
+  stacked: { flexGrow: 1, borderRadius: radii.panel },
   activeControls: { gap: spacing.sm },
   row: { flexDirection: 'row' },
   grow: { flexGrow: 1 },

@@ -1,53 +1,18 @@
 import { readFileSync } from 'node:fs';
-import Papa from 'papaparse';
-import { z } from 'zod';
+import { ensureString } from 'ensure-string';
 import { createDatabase } from '@/db/database';
 import { getRide } from '@/db/rideRepository';
 import { insertVehicle } from '@/db/vehicleRepository';
-import type { Fix, RideTotals } from '@/lib/models';
+import type { RideTotals } from '@/lib/models';
 import { createRideRecorder } from '@/services/rideRecorder/rideRecorder';
 import { createSettingsStore } from '@/services/settingsStore';
 import { buildVehicle } from '@test/builders/records';
 import { createFakeAdapters } from '@test/fakes/fakeAdapters';
-
-/** Assumed for a row without accuracy: a phone under open sky. */
-const DEFAULT_ACCURACY_M = 5;
-
-const traceRowSchema = z.object({
-  timestampMs: z.number(),
-  lat: z.number(),
-  lon: z.number(),
-  speedMps: z.number().nullish(),
-  accuracyM: z.number().nullish(),
-  altitudeM: z.number().nullish(),
-});
-
-function parseTrace(csvText: string): Fix[] {
-  const { data: rows } = Papa.parse(csvText, {
-    header: true,
-    dynamicTyping: true,
-    skipEmptyLines: 'greedy',
-    transform: (value) => value.trim(),
-    transformHeader: (header) => header.trim(),
-  });
-  if (rows.length === 0) throw new Error('The trace has no rows');
-  return rows.map((row, index) => {
-    const { data, error } = traceRowSchema.safeParse(row);
-    if (error) throw new Error(`Row ${index + 1}: ${error.issues[0].path.join()} is not a number`);
-    return {
-      ...data,
-      timestampMs: Math.round(data.timestampMs),
-      speedMps: data.speedMps ?? null,
-      accuracyM: data.accuracyM ?? DEFAULT_ACCURACY_M,
-      altitudeM: data.altitudeM ?? null,
-      headingDeg: null,
-    };
-  });
-}
+import { parseTrace } from './parseTrace';
 
 /** Feeds a trace to the recorder in file order, one fix a delivery, and returns the saved totals. */
 export async function replayTraceFile(filePath: string): Promise<RideTotals> {
-  const fixes = parseTrace(readFileSync(filePath, 'utf8'));
+  const fixes = parseTrace(ensureString(readFileSync(filePath)));
   let nowMs = fixes[0].timestampMs;
   const rideId = 'replayed-ride';
   const adapters = createFakeAdapters({ getNowMs: () => nowMs, createId: () => rideId });

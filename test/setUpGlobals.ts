@@ -1,4 +1,8 @@
 import { TextDecoder } from 'node:util';
+import fc from 'fast-check';
+
+// A property test gives the same result on every run.
+fc.configureGlobal({ seed: 1 });
 
 // The replacement decoder builds on the global one, which must be Node's own under Jest.
 Object.defineProperty(globalThis, 'TextDecoder', {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { createNameSchema } from '@/lib/forms/nameSchema';
 
 const MAX_ROUTE_NAME_LENGTH = 80;
 
@@ -14,9 +14,5 @@ export function normalizeRouteName(text: string): string {
   );
 }
 
-export const routeNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name.')
-  .max(MAX_ROUTE_NAME_LENGTH, `Keep the name to ${MAX_ROUTE_NAME_LENGTH} characters or fewer.`)
-  .transform(normalizeRouteName);
+export const routeNameSchema =
+  createNameSchema(MAX_ROUTE_NAME_LENGTH).transform(normalizeRouteName);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { type FormDefinition, keepStoredValue } from '@/lib/forms/formField';
+import type { FormDefinition } from '@/lib/forms/formField';
 import { createNoteField } from '@/lib/forms/noteField';
+import { createOptionalTextField } from '@/lib/forms/optionalTextField';
 import type { Ride } from '@/lib/models';
 
 const MAX_TITLE_LENGTH = 100;
@@ -12,14 +13,8 @@ const SHORT_RIDE_DURATION_S = 30;
 export type RideFormInput = Record<'title' | 'note' | 'vehicleId', string>;
 export type RideDetails = Pick<Ride, 'title' | 'note' | 'vehicleId'>;
 
-const titleSchema = z
-  .string()
-  .trim()
-  .max(MAX_TITLE_LENGTH, `Keep the title to ${MAX_TITLE_LENGTH} characters or fewer.`)
-  .transform((text) => (text === '' ? null : text));
-
 export function defineRideForm(ride: Ride): FormDefinition<RideFormInput, RideDetails> {
-  const title = keepStoredValue(ride.title, ride.title ?? '', titleSchema);
+  const title = createOptionalTextField(ride.title, 'title', MAX_TITLE_LENGTH);
   const note = createNoteField(ride.note);
   return {
     defaultValues: { title: title.initialText, note: note.initialText, vehicleId: ride.vehicleId },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { VehicleWithTotals } from '@/lib/models';
 import type { GpxSelection, TrackPreview } from '@/services/gpx/types';
 import { useSetting } from './useSettings';
-import { useVehicles } from './useVehicles';
+import { useActiveVehicles } from './useVehicles';
 
 /** What tracks with usable times become. The others always become routes. */
 type TimedTrackRole = 'ride' | 'route';
@@ -31,7 +31,7 @@ export function useGpxSelection(tracks: readonly TrackPreview[]): GpxSelectionCo
   const [timedTrackRole, setTimedTrackRole] = useState<TimedTrackRole>('ride');
   const [deselectedKeys, setDeselectedKeys] = useState<string[]>([]);
   const [preferredVehicleId, selectVehicle] = useState(useSetting('lastVehicleId'));
-  const vehicles = useVehicles().data?.filter(({ archived }) => !archived);
+  const vehicles = useActiveVehicles();
   const vehicle = vehicles?.find(({ id }) => id === preferredVehicleId) ?? vehicles?.at(0);
 
   const choices = tracks.map((track) => {

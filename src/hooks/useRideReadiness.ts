@@ -3,7 +3,7 @@ import type { VehicleWithTotals } from '@/lib/models';
 import { useLocationAccess } from './useLocationAccess';
 import { useRecorder } from './useRecorder';
 import { useSetting } from './useSettings';
-import { useVehicles } from './useVehicles';
+import { useActiveVehicles } from './useVehicles';
 
 export type StartBlocker = 'noVehicle' | Exclude<LocationAccess, 'granted'>;
 
@@ -16,7 +16,7 @@ export interface RideReadiness {
 }
 
 export function useRideReadiness(): RideReadiness {
-  const vehicles = useVehicles().data?.filter((vehicle) => !vehicle.archived);
+  const vehicles = useActiveVehicles();
   const access = useLocationAccess();
   const lastVehicleId = useSetting('lastVehicleId');
   const vehicleId = useRecorder((state) => state.currentRide?.vehicleId) ?? lastVehicleId;

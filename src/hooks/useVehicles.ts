@@ -16,9 +16,16 @@ import { type Action, useDatabaseAction } from './useAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useServices } from './useServices';
 
+export const VEHICLES_QUERY_KEY = ['vehicles'];
+
 /** All vehicles, archived ones included. */
 export function useVehicles(): UseQueryResult<VehicleWithTotals[]> {
-  return useDatabaseQuery(['vehicles'], listVehicles);
+  return useDatabaseQuery(VEHICLES_QUERY_KEY, listVehicles);
+}
+
+/** The vehicles that can take a ride; undefined while they load. */
+export function useActiveVehicles(): VehicleWithTotals[] | undefined {
+  return useVehicles().data?.filter(({ archived }) => !archived);
 }
 
 export function useVehicle(vehicleId: string): UseQueryResult<VehicleWithTotals | null> {

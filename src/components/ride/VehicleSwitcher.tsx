@@ -13,7 +13,7 @@ import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import { useVehicleReadings } from '@/hooks/useVehicleReadings';
-import { useVehicles } from '@/hooks/useVehicles';
+import { useActiveVehicles } from '@/hooks/useVehicles';
 import { joinMeasurement } from '@/lib/format/numberFormatter';
 import type { VehicleWithTotals } from '@/lib/models';
 
@@ -26,7 +26,7 @@ function VehicleOptions({
 }): ReactElement {
   const formatter = useFormatter();
   const updateSettings = useUpdateSettings();
-  const vehicles = useVehicles().data?.filter((vehicle) => !vehicle.archived);
+  const vehicles = useActiveVehicles();
   return (
     <>
       <View role="radiogroup">

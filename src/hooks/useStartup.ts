@@ -8,6 +8,7 @@ import { loadAsync } from 'expo-font';
 import { fontFamilies } from '@/constants/theme';
 import { listVehicles } from '@/db/vehicleRepository';
 import { useServices } from './useServices';
+import { VEHICLES_QUERY_KEY } from './useVehicles';
 
 const FONTS = {
   [fontFamilies.regular]: Barlow_400Regular,
@@ -20,21 +21,18 @@ const FONTS = {
 
 /** Loads what the first screen needs. It fails only if the database cannot be used. */
 export function useStartup(): UseQueryResult<true> {
-  const { adapters, database, settings, rideRecorder } = useServices();
+  const { adapters, database, rideRecorder } = useServices();
   const queryClient = useQueryClient();
 
   return useQuery({
     queryKey: ['startup'],
     staleTime: 'static',
     async queryFn() {
-      // The app is usable with system fonts, default settings or leftover temporary files.
-      await Promise.allSettled([
-        loadAsync(FONTS),
-        settings.load(),
-        adapters.files.deleteAllTemporaryFiles(),
-      ]);
+      // The app is usable with system fonts or leftover temporary files.
+      await Promise.allSettled([loadAsync(FONTS), adapters.files.deleteAllTemporaryFiles()]);
+      // Also loads the settings, before it opens the database.
       await rideRecorder.restore();
-      queryClient.setQueryData(['vehicles'], await database.read(listVehicles));
+      queryClient.setQueryData(VEHICLES_QUERY_KEY, await database.read(listVehicles));
       return true as const;
     },
   });

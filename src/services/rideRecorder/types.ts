@@ -26,7 +26,7 @@ export interface RecorderState {
 /** Commands are serialised; one that does not apply in the current state does nothing. */
 export interface RideRecorder {
   store: StoreApi<RecorderState>;
-  /** Loads the unsaved ride, if any, and stops a location task that has no ride. Idempotent. */
+  /** Loads the settings and any unsaved ride, and stops a location task without one. Idempotent. */
   restore(): Promise<void>;
   handleFixes: FixHandler;
   start(vehicleId: string, routeId?: string): Promise<void>;

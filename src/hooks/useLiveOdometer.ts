@@ -4,7 +4,10 @@ import { useRecorder } from './useRecorder';
 /** Rounding the ride's distance to this step spares a render on most fixes. */
 const RIDE_DISTANCE_STEP_M = 100;
 
-/** Returns the vehicle's total odometer in metres, including its ride that is not yet saved. */
+/**
+ * Returns the vehicle's total odometer in metres, including its ride that is not yet saved. A hidden
+ * screen passes `isLive` false, which leaves that ride out so that fixes cause no render.
+ */
 export function useLiveOdometer(vehicle: VehicleWithTotals, isLive = true): number {
   const rideStepCount = useRecorder(({ currentRide, totals }) =>
     isLive && currentRide?.vehicleId === vehicle.id

@@ -65,7 +65,6 @@ export async function writeSavedRide(
   details: Pick<Ride, 'title' | 'note'>,
 ): Promise<void> {
   const ride = await getRide(sql, rideId);
-  // Deleting the vehicle deletes a ride that waits on Ride summary.
   if (ride === null) return;
   await updateRideDetails(sql, { ...ride, title: details.title, note: details.note });
   await updateRide(sql, rideId, { isSaved: true });
